@@ -1,0 +1,47 @@
+const { transform } = require('jest-expo/jest-preset');
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@inthepocket',
+  '@?expo[^/]*',
+  '@reduxjs',
+  'd3-[^/]*',
+  'immer',
+  'internmap',
+  'p-(limit|queue|timeout)',
+  'react-redux',
+  'standard-navigation',
+  'yocto-queue',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+};
+
+/** Screen tests and phone adapter tests run once for each phone platform. */
+function createPhoneProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupPhoneTests.ts'],
+  };
+}
+
+const nodeProject = {
+  ...sharedOptions,
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/{src,dev,bench}/**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/src/platform/'],
+};
+
+module.exports = {
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  testTimeout: 60_000,
+};
