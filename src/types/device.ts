@@ -1,0 +1,54 @@
+import type { Clue } from './clue';
+import type { DeviceType, Estimate } from './identification';
+import type { PortProbeResult } from './probe';
+
+export const REVIEW_STATUSES = ['unreviewed', 'trusted', 'unknown', 'suspicious'] as const;
+
+export type ReviewStatus = (typeof REVIEW_STATUSES)[number];
+
+/** `new` marks a device's first observation. */
+export type MatchMethod =
+  'new' | 'thisPhone' | 'mac' | 'stableId' | 'ipAndHostname' | 'hostname' | 'ip';
+
+export interface SeenInterval {
+  firstSeen: number;
+  lastSeen: number;
+}
+
+export interface DeviceClue extends Clue, SeenInterval {
+  /** False if only unconfirmed matches reported it: it is displayed, and never used for matching. */
+  isConfirmed: boolean;
+}
+
+export interface AddressInterval extends SeenInterval {
+  ip: string;
+}
+
+/** An inventory record. It holds everything that matching needs, so it outlives its scans. */
+export interface Device extends SeenInterval {
+  id: string;
+  networkId: string;
+  macAddress: string | null;
+  customName: string | null;
+  lastKnownName: string | null;
+  nameIsHistorical: boolean;
+  reviewStatus: ReviewStatus;
+  note: string;
+  deleted: boolean;
+  customType: DeviceType | null;
+  estimate: Estimate;
+  isThisPhone: boolean;
+  mergedIntoDeviceId: string | null;
+  /** The latest address. */
+  ip: string;
+  /** Newest first. */
+  ipHistory: AddressInterval[];
+  clues: DeviceClue[];
+  /** The latest conclusive result of each port. */
+  ports: PortProbeResult[];
+  /** The method of the latest observation. */
+  matchMethod: MatchMethod;
+  /** Time of the first observation that awaits the user's confirmation, or null. */
+  unconfirmedSince: number | null;
+  inLastCompletedScan: boolean;
+}

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+export const THEME_MODES = ['system', 'light', 'dark'] as const;
+
+export type ThemeMode = (typeof THEME_MODES)[number];
+
+/** A missing or invalid field takes its default and leaves the other fields intact. */
+export const settingsSchema = z.object({
+  isOnboardingComplete: z.boolean().catch(false),
+  themeMode: z.enum(THEME_MODES).catch('system'),
+  newDeviceAlerts: z.boolean().catch(true),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
