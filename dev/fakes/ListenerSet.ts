@@ -1,0 +1,16 @@
+import type { Unsubscribe } from '@/types/services';
+
+export class ListenerSet<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  add(listener: (event: Event) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emit(event: Event): void {
+    for (const listener of [...this.listeners]) listener(event);
+  }
+}

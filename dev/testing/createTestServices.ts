@@ -1,0 +1,20 @@
+import { randomUUID } from 'node:crypto';
+
+import { createDatabase } from '@/db/createDatabase';
+import { createFakeServices } from '@dev/fakes/createFakeServices';
+import { FakeClock } from '@dev/fakes/FakeClock';
+import { openNodeConnection } from '@dev/node/openNodeConnection';
+
+export const TEST_START_TIME = new Date(2027, 0, 8, 9, 14).getTime();
+
+/** Creates `Services` with fakes, an in-memory database and a clock that only `advanceTime` moves. */
+export function createTestServices(databasePath = ':memory:') {
+  return {
+    ...createFakeServices(),
+    clock: new FakeClock(() => TEST_START_TIME),
+    createId: randomUUID,
+    database: createDatabase(() => openNodeConnection(databasePath)),
+  };
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
