@@ -1,0 +1,63 @@
+import { deburr } from 'es-toolkit';
+
+import { formatDeviceName } from '@/i18n/deviceText';
+import type { InventoryEntry } from '@/types/deviceViews';
+
+import { parseMacFragment } from './parseMacFragment';
+
+// Entries are immutable, so each one is normalized once and not on every keystroke.
+const searchTextCache = new WeakMap<InventoryEntry, string>();
+
+function normalizeText(text: string): string {
+  return deburr(text.toLowerCase())
+    .replace(/[‘’ʼ`´]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[-_–—]/g, ' ');
+}
+
+function buildSearchText(entry: InventoryEntry): string {
+  const values = [
+    formatDeviceName(entry),
+    entry.lastKnownName,
+    ...entry.knownNames,
+    entry.ip,
+    ...entry.addresses,
+    ...entry.knownAddresses,
+    entry.maker,
+    entry.model,
+    entry.note,
+  ];
+  return normalizeText(values.join('\n'));
+}
+
+function getSearchText(entry: InventoryEntry): string {
+  const searchText = searchTextCache.get(entry) ?? buildSearchText(entry);
+  searchTextCache.set(entry, searchText);
+  return searchText;
+}
+
+function hasMacFragment(entry: InventoryEntry, macFragment: string | null): boolean {
+  return macFragment !== null && (entry.macAddress ?? '').includes(macFragment);
+}
+
+/** Returns the entries that match every word of `query`, in their given order. */
+export function searchDevices(entries: InventoryEntry[], query: string): InventoryEntry[] {
+  const words = query.split(/\s+/).filter(Boolean);
+  if (words.length === 0) return entries;
+
+  const terms = words.map((word) => ({
+    text: normalizeText(word).trim(),
+    macFragment: parseMacFragment(word),
+  }));
+  const spaceSeparatedMacFragment = parseMacFragment(words.join(':'));
+
+  return entries.filter((entry) => {
+    const searchText = getSearchText(entry);
+    return (
+      hasMacFragment(entry, spaceSeparatedMacFragment) ||
+      terms.every(
+        (term) => searchText.includes(term.text) || hasMacFragment(entry, term.macFragment),
+      )
+    );
+  });
+}
