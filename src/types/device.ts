@@ -18,11 +18,29 @@ export interface SeenInterval {
 export interface DeviceClue extends Clue, SeenInterval {
   /** False if only unconfirmed matches reported it: it is displayed, and never used for matching. */
   isConfirmed: boolean;
+  /** True once its source has reported a new value in its place. */
+  isSuperseded?: boolean;
 }
 
 export interface AddressInterval extends SeenInterval {
   ip: string;
 }
+
+/** The fields of a device that observations write. */
+export type ObservedState = Pick<
+  Device,
+  | 'lastSeen'
+  | 'macAddress'
+  | 'lastKnownName'
+  | 'nameIsHistorical'
+  | 'estimate'
+  | 'isGateway'
+  | 'ip'
+  | 'ipHistory'
+  | 'clues'
+  | 'ports'
+  | 'matchMethod'
+>;
 
 /** An inventory record. It holds everything that matching needs, so it outlives its scans. */
 export interface Device extends SeenInterval {
@@ -38,6 +56,7 @@ export interface Device extends SeenInterval {
   customType: DeviceType | null;
   estimate: Estimate;
   isThisPhone: boolean;
+  isGateway: boolean;
   mergedIntoDeviceId: string | null;
   /** The latest address. */
   ip: string;
@@ -50,5 +69,9 @@ export interface Device extends SeenInterval {
   matchMethod: MatchMethod;
   /** Time of the first observation that awaits the user's confirmation, or null. */
   unconfirmedSince: number | null;
+  /** The state before `unconfirmedSince`, which matching reads and a split restores; else null. */
+  confirmedState: ObservedState | null;
+  /** True from a confirm or split until the device is missing or shows new evidence. */
+  isIdentityAnswered: boolean;
   inLastCompletedScan: boolean;
 }
