@@ -27,20 +27,21 @@ export interface AddressInterval extends SeenInterval {
 }
 
 /** The fields of a device that observations write. */
-export type ObservedState = Pick<
-  Device,
-  | 'lastSeen'
-  | 'macAddress'
-  | 'lastKnownName'
-  | 'nameIsHistorical'
-  | 'estimate'
-  | 'isGateway'
-  | 'ip'
-  | 'ipHistory'
-  | 'clues'
-  | 'ports'
-  | 'matchMethod'
->;
+export const OBSERVED_FIELDS = [
+  'lastSeen',
+  'macAddress',
+  'lastKnownName',
+  'nameIsHistorical',
+  'estimate',
+  'isGateway',
+  'ip',
+  'ipHistory',
+  'clues',
+  'ports',
+  'matchMethod',
+] as const;
+
+export type ObservedState = Pick<Device, (typeof OBSERVED_FIELDS)[number]>;
 
 /** An inventory record. It holds everything that matching needs, so it outlives its scans. */
 export interface Device extends SeenInterval {

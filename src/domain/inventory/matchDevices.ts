@@ -1,0 +1,39 @@
+import type { Device } from '@/types/device';
+import type { DiscoveredHost } from '@/types/probe';
+
+import { createIpAndHostnameRule, createIpRule } from './addressRules';
+import { assignMatches, createDeviceCandidate, type DeviceMatch } from './assignMatches';
+import { listConfirmedClues } from './clues';
+import { extractEvidence } from './evidence';
+import { HOSTNAME_RULE, MAC_RULE, STABLE_ID_RULE, THIS_PHONE_RULE } from './identityRules';
+
+interface MatchDevicesInput {
+  hosts: DiscoveredHost[];
+  devices: Device[];
+  /** The network's shared values, including those of this scan. */
+  sharedValues: ReadonlySet<string>;
+  observedAt: number;
+}
+
+/** Returns matches by host address. A host without a match is a new device. */
+export function matchDevices(input: MatchDevicesInput): Map<string, DeviceMatch> {
+  const { hosts, devices, sharedValues, observedAt } = input;
+  const rules = [
+    THIS_PHONE_RULE,
+    MAC_RULE,
+    STABLE_ID_RULE,
+    createIpAndHostnameRule(observedAt),
+    HOSTNAME_RULE,
+    createIpRule(devices, sharedValues, observedAt),
+  ];
+  const hostCandidates = hosts.map(({ ip, responseMethod, clues }) => ({
+    id: ip,
+    ip,
+    isThisPhone: responseMethod === 'self',
+    evidence: extractEvidence(clues, sharedValues),
+  }));
+  const deviceCandidates = devices.map((device) =>
+    createDeviceCandidate(device, extractEvidence(listConfirmedClues(device), sharedValues)),
+  );
+  return assignMatches(rules, hostCandidates, deviceCandidates);
+}

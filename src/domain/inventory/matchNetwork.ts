@@ -1,0 +1,105 @@
+import { intersection, orderBy } from 'es-toolkit';
+
+import { getSubnetCidr } from '@/domain/network/ipAddress';
+import type { Clue } from '@/types/clue';
+import type { Device } from '@/types/device';
+import type { Network } from '@/types/network';
+import type { DiscoveredHost } from '@/types/probe';
+import type { WifiInfo } from '@/types/wifi';
+
+import {
+  extractEvidence,
+  listHostnames,
+  listIdentifierValues,
+  listNonGenericValues,
+} from './evidence';
+import { filterPortableClues, groupPortableClues } from './portableClues';
+import { findSharedValues } from './sharedValues';
+
+const MIN_EVIDENCE_DEVICES = 2;
+
+interface NetworkCandidate {
+  network: Network;
+  devices: Device[];
+}
+
+interface MatchNetworkInput {
+  wifi: WifiInfo;
+  hosts: DiscoveredHost[];
+  candidates: NetworkCandidate[];
+}
+
+/** A value that the operating system withholds contradicts nothing. */
+function areCompatible(left: string | null, right: string | null): boolean {
+  return left === null || right === null || left === right;
+}
+
+/** Returns the identifiers and non-generic hostnames of each device that has any. */
+function buildEvidenceSet(clueLists: Clue[][], sharedValues: ReadonlySet<string>): string[][] {
+  return clueLists
+    .map((clues) => extractEvidence(clues, sharedValues))
+    .map((side) => [...listIdentifierValues(side), ...listNonGenericValues(listHostnames(side))])
+    .filter((values) => values.length > 0);
+}
+
+function countDevicesIn(evidenceSet: string[][], otherSet: string[][]): number {
+  const otherValues = new Set(otherSet.flat());
+  return evidenceSet.filter((values) => values.some((value) => otherValues.has(value))).length;
+}
+
+function compareCandidate({ network, devices }: NetworkCandidate, input: MatchNetworkInput) {
+  const { wifi } = input;
+  const hosts = input.hosts.filter((host) => host.responseMethod !== 'self');
+  const isGateway = (host: DiscoveredHost) => host.ip === wifi.gatewayIp;
+  const sharedValues = new Set([
+    ...network.sharedValues,
+    ...findSharedValues(hosts.map((host) => extractEvidence(host.clues))),
+  ]);
+  const buildHostSet = (members: DiscoveredHost[]) =>
+    buildEvidenceSet(
+      members.map((host) => filterPortableClues(host.clues, isGateway(host))),
+      sharedValues,
+    );
+  const buildDeviceSet = (members: Device[]) =>
+    buildEvidenceSet(groupPortableClues(members), sharedValues);
+
+  const commonGatewayValues = intersection(
+    buildHostSet(hosts.filter(isGateway)).flat(),
+    buildDeviceSet(devices.filter((device) => device.isGateway)).flat(),
+  );
+  const hostSet = buildHostSet(hosts);
+  const deviceSet = buildDeviceSet(devices);
+  return {
+    network,
+    hasKnownBssid: wifi.bssid !== null && network.knownBssids.includes(wifi.bssid),
+    hasEqualGateway: commonGatewayValues.length > 0,
+    commonCount: Math.min(countDevicesIn(hostSet, deviceSet), countDevicesIn(deviceSet, hostSet)),
+    smallerSetSize: Math.min(hostSet.length, deviceSet.length),
+  };
+}
+
+/** Returns the known network that a scan belongs to, or null for a new network. */
+export function matchNetwork(input: MatchNetworkInput): Network | null {
+  const { wifi } = input;
+  const candidates = input.candidates.filter(
+    ({ network }) =>
+      network.subnetCidr === getSubnetCidr(wifi) &&
+      areCompatible(network.gatewayIp, wifi.gatewayIp),
+  );
+  const comparisons = orderBy(candidates, [({ network }) => network.lastSeen], ['desc']).map(
+    (candidate) => compareCandidate(candidate, input),
+  );
+  const undecided = comparisons.filter(
+    ({ smallerSetSize }) => smallerSetSize < MIN_EVIDENCE_DEVICES,
+  );
+
+  const match =
+    comparisons.find(({ hasKnownBssid, hasEqualGateway }) => hasKnownBssid || hasEqualGateway) ??
+    comparisons.find(
+      ({ commonCount, smallerSetSize }) =>
+        commonCount >= MIN_EVIDENCE_DEVICES && commonCount >= smallerSetSize / 2,
+    ) ??
+    undecided.find(({ network }) => wifi.ssid !== null && network.ssid === wifi.ssid) ??
+    undecided.find(({ network }) => areCompatible(network.ssid, wifi.ssid));
+  return match?.network ?? null;
+}

@@ -1,0 +1,56 @@
+import type { Device, SeenInterval } from '@/types/device';
+
+import { isNameClue, listCurrentClues } from './clues';
+import { createDevice } from './createDevice';
+import { describeDevice } from './describeDevice';
+import { selectName } from './names';
+
+function clipIntervals<Item extends SeenInterval>(items: Item[], startTime: number): Item[] {
+  return items
+    .filter((item) => item.lastSeen >= startTime)
+    .map((item) => ({ ...item, firstSeen: Math.max(item.firstSeen, startTime) }));
+}
+
+function createSplitDevice(device: Device, id: string, firstSeen: number): Device {
+  const clues = clipIntervals(device.clues, firstSeen).map((clue) => ({
+    ...clue,
+    isConfirmed: true,
+  }));
+  const lastKnownName = selectName(listCurrentClues(clues))?.name ?? null;
+  const hasCurrentName = clues.some(
+    (clue) => isNameClue(clue) && clue.lastSeen === device.lastSeen,
+  );
+  const created = createDevice({
+    ...device,
+    ...describeDevice({ ...device, clues }),
+    id,
+    firstSeen,
+    lastKnownName,
+    nameIsHistorical: lastKnownName !== null && !hasCurrentName,
+    ipHistory: clipIntervals(device.ipHistory, firstSeen),
+    clues,
+    matchMethod: device.lastSeen === firstSeen ? 'new' : device.matchMethod,
+  });
+  return { ...created, isIdentityAnswered: true, inLastCompletedScan: device.inLastCompletedScan };
+}
+
+/** Moves what was observed from `device.unconfirmedSince` on to a new unreviewed device. */
+export function splitDevice(
+  device: Device,
+  newDeviceId: string,
+): { original: Device; created: Device } {
+  const { unconfirmedSince, confirmedState } = device;
+  if (unconfirmedSince === null || confirmedState === null) {
+    throw new RangeError(`device ${device.id} has no unconfirmed observations to split`);
+  }
+  return {
+    original: {
+      ...device,
+      ...confirmedState,
+      unconfirmedSince: null,
+      confirmedState: null,
+      inLastCompletedScan: false,
+    },
+    created: createSplitDevice(device, newDeviceId, unconfirmedSince),
+  };
+}
