@@ -1,0 +1,45 @@
+import { compact, uniq } from 'es-toolkit';
+
+import { isInSubnet } from '@/domain/network/scanRange';
+import { DNS_PORT, encodeReverseQuery, parseReverseResponse } from '@/scanner/protocols/reverseDns';
+import type { ScanContext } from '@/scanner/scanContext';
+import type { Clue } from '@/types/clue';
+import type { WifiInfo } from '@/types/wifi';
+
+import type { EvidenceSource } from './EvidenceSource';
+import { openUdpChannel } from './udpChannel';
+
+/** A query to a server outside the subnet would disclose the addresses that are in use. */
+function listLocalServers(wifi: WifiInfo): string[] {
+  const subnetServers = wifi.dnsServers.filter((ip) => ip !== wifi.ip && isInSubnet(ip, wifi));
+  return uniq(compact([...subnetServers, wifi.gatewayIp]));
+}
+
+/** Records clues and no response: routers keep the names of expired leases. */
+export async function openReverseDnsSource(context: ScanContext): Promise<EvidenceSource> {
+  const servers = listLocalServers(context.wifi);
+  const cluesByServerAndIp = new Map<string, Clue[]>();
+
+  const channel = await openUdpChannel(context, DNS_PORT, ({ ip: serverIp, payload }) => {
+    const response = servers.includes(serverIp) ? parseReverseResponse(payload) : null;
+    if (response && context.registry.hasResponded(response.ip)) {
+      cluesByServerAndIp.set(`${serverIp} ${response.ip}`, response.clues);
+    }
+  });
+
+  async function queryServer(serverIp: string, ip: string): Promise<Clue[]> {
+    const key = `${serverIp} ${ip}`;
+    await channel.requestAnswer(serverIp, encodeReverseQuery(ip), () =>
+      cluesByServerAndIp.has(key),
+    );
+    return cluesByServerAndIp.get(key) ?? [];
+  }
+
+  return {
+    async inspectHost(ip) {
+      const answers = await Promise.all(servers.map((serverIp) => queryServer(serverIp, ip)));
+      context.registry.recordClues(ip, answers.find((clues) => clues.length > 0) ?? []);
+    },
+    close: channel.close,
+  };
+}
