@@ -6,17 +6,20 @@ import type { Estimate } from '@/types/identification';
 import { formatCompanyName } from './formatCompanyName';
 import type { RuleMatch } from './matchRules';
 import { decodeModelCode } from './modelCodes';
-import { isSameSource } from './selectClues';
+import { isAppleHost, isSameSource } from './selectClues';
 
 /** Models that name a program. The manufacturer beside one is the program's author. */
 const SOFTWARE_MODEL =
   /^(windows media|mini(dlna|upnp)|plex|jellyfin|emby|kodi|xbmc|shairport|homebridge|openwrt)/i;
 
+const PLACEHOLDER_VALUE = /^(unknown|none|n\/a|default|[\d\s.,-]*)$/i;
+
 const PLACEHOLDER_MODELS = [
+  PLACEHOLDER_VALUE,
   /^(xserve|rackmac|macsamba|timecapsule)/i,
-  /^(unknown|none|n\/a|default|google cast group|eureka dongle|[\d.]+)$/i,
+  /^(google cast group|eureka dongle)$/i,
   // An Apple logic board, such as J305AP.
-  /^[A-Z]\d{2,3}[a-z]?AP$/,
+  /^[A-Z]\d{2,3}[A-Za-z]?AP$/,
 ];
 
 /** These vendors make the network adapter, which says nothing about who made the device. */
@@ -46,12 +49,16 @@ function findManufacturer(clues: Clue[]): string | null {
     ({ kind, value }) => kind === 'model' && SOFTWARE_MODEL.test(value),
   );
   const manufacturer = clues.find(
-    (clue) => clue.kind === 'manufacturer' && !programs.some((model) => isSameSource(model, clue)),
+    (clue) =>
+      clue.kind === 'manufacturer' &&
+      !PLACEHOLDER_VALUE.test(clue.value) &&
+      !programs.some((model) => isSameSource(model, clue)),
   );
   return manufacturer ? formatCompanyName(manufacturer.value) : null;
 }
 
 function findDeviceVendor(clues: Clue[]): string | null {
+  if (isAppleHost(clues)) return 'Apple';
   const vendor = clues.find(({ kind, value }) => kind === 'vendor' && !ADAPTER_VENDOR.test(value));
   return vendor?.value ?? null;
 }

@@ -36,6 +36,9 @@ const BRANDS: [RegExp, string][] = [
   [/^zte\b/i, 'ZTE'],
 ];
 
+/** A branch or address can follow these legal forms. */
+const NAME_TERMINATOR = /[\s,.;-](?:gmbh|inc|llc|ltd|private (?:limited|ltd))\b/i;
+
 const LEGAL_FORMS = new Set(
   `& ab ag aps as bv co coltd company corp corporation gmbh inc incorporated kg kk limited llc ltd
   ltda nv oy plc pte pty pvt sa sarl sas sdn bhd sl spa srl sro`.split(/\s+/),
@@ -54,8 +57,9 @@ export function formatCompanyName(registeredName: string): string {
   const brand = BRANDS.find(([pattern]) => pattern.test(registeredName));
   if (brand) return brand[1];
 
-  const [firstWord, ...otherWords] = registeredName.split(/[\s,，]+/).filter(Boolean);
+  const [companyName = ''] = registeredName.replaceAll('&amp;', '&').split(NAME_TERMINATOR);
+  const [firstWord, ...otherWords] = companyName.split(/[\s,，]+/).filter(Boolean);
   const name = [firstWord, ...dropRightWhile(otherWords, isLegalForm)].join(' ');
   const isUppercase = name.length > MAX_ACRONYM_LENGTH && name === name.toUpperCase();
-  return isUppercase ? name.replace(UPPERCASE_WORD, capitalize) : name;
+  return isUppercase ? name.replace(UPPERCASE_WORD, capitalize).replace(/ AND /g, ' and ') : name;
 }

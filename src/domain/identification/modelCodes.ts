@@ -48,6 +48,7 @@ const APPLE_FAMILY_BY_PREFIX = new Map([
   ['iMacPro', 'iMac Pro'],
   ['iPad', 'iPad'],
   ['iPhone', 'iPhone'],
+  ['iPod', 'iPod touch'],
   ['Mac', 'Mac'],
   ['MacBook', 'MacBook'],
   ['MacBookAir', 'MacBook Air'],
@@ -58,6 +59,6 @@ const APPLE_FAMILY_BY_PREFIX = new Map([
 
 /** Returns the product name for a code such as `iPad13,1`, or null if `code` is not a known code. */
 export function decodeModelCode(code: string): string | null {
-  const prefix = /^([A-Za-z]+)\d+,\d+/.exec(code)?.[1] ?? '';
+  const prefix = /^([A-Za-z]+)(\d+,\d+|\d*$)/.exec(code)?.[1] ?? '';
   return MODEL_BY_CODE.get(code) ?? APPLE_FAMILY_BY_PREFIX.get(prefix) ?? null;
 }

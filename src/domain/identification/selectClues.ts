@@ -1,4 +1,4 @@
-import type { Clue, ClueKind } from '@/types/clue';
+import type { Clue, ClueKind, ClueSource } from '@/types/clue';
 import type { DeviceType, IdentificationInput } from '@/types/identification';
 
 import { estimateType } from './estimateType';
@@ -20,6 +20,8 @@ const SHARED_QUEUE_SEPARATOR = ' @ ';
 const APPLE_ONLY_SERVICE = /^_(companion-link|apple-mobdev2|rdlink)\._tcp$/;
 const FILE_SERVICE = /^_(smb|afpovertcp|adisk)\._tcp$/;
 const SMB_PORT = 445;
+const ANDROID_TV_SERVICE = /^_(googlecast|androidtvremote2|amzn-wplay)\._tcp$/;
+const NON_APPLE_TV_SOURCES: ClueSource[] = ['upnp', 'netbios', 'ssh'];
 
 export function isSameSource(left: Clue, right: Clue): boolean {
   return left.source === right.source && left.serviceType === right.serviceType;
@@ -42,34 +44,44 @@ function omitSupersededValues(clues: Clue[]): Clue[] {
   );
 }
 
-function isMacModelClaim({ kind, serviceType, value }: Clue): boolean {
-  return kind === 'model' && serviceType === '_device-info._tcp' && /^(i?mac|airport)/i.test(value);
-}
-
-/** Samba and Netatalk announce any Mac model that gives the icon their owner wants in Finder. */
-function omitImitatedMacModel(clues: Clue[], openPorts: number[]): Clue[] {
-  if (!clues.some(isMacModelClaim)) return clues;
-
-  const isFileServer = openPorts.includes(SMB_PORT) || hasService(clues, FILE_SERVICE);
-  const isApple =
+export function isAppleHost(clues: Clue[]): boolean {
+  return (
     hasService(clues, APPLE_ONLY_SERVICE) ||
-    clues.some(({ kind, value }) => kind === 'vendor' && value === 'Apple');
-  return isFileServer && !isApple ? clues.filter((clue) => !isMacModelClaim(clue)) : clues;
+    clues.some(({ kind, value }) => kind === 'vendor' && value === 'Apple')
+  );
 }
 
-function omitSharedPrinter(clues: Clue[], openPorts: number[]): Clue[] {
+function isImitatedAppleModel(model: Clue, { clues, openPorts }: IdentificationInput): boolean {
+  // Samba and Netatalk announce a Mac model to select an icon in Finder.
+  if (model.serviceType === '_device-info._tcp' && /^(i?mac|airport)/i.test(model.value)) {
+    const isFileServer = openPorts.includes(SMB_PORT) || hasService(clues, FILE_SERVICE);
+    return isFileServer && !isAppleHost(clues);
+  }
+  // AirPlay receiver programs announce an Apple TV, which uses no UPnP, NetBIOS, SSH or Cast.
+  return (
+    model.value.startsWith('AppleTV') &&
+    (clues.some((clue) => NON_APPLE_TV_SOURCES.includes(clue.source)) ||
+      hasService(clues, ANDROID_TV_SERVICE)) &&
+    !isAppleHost(clues)
+  );
+}
+
+function omitSharedPrinter({ clues, openPorts, isGateway }: IdentificationInput): Clue[] {
   const printClues = clues.filter((clue) => isFromService(clue, PRINT_SERVICE));
   if (printClues.length === 0) return clues;
 
   const hostClues = clues.filter((clue) => !printClues.includes(clue));
   const isShared =
+    isGateway ||
     printClues.some((clue) => clue.value.includes(SHARED_QUEUE_SEPARATOR)) ||
     PRINT_SERVER_TYPES.includes(estimateType(matchRules(hostClues, openPorts)).deviceType);
   return isShared ? hostClues : clues;
 }
 
-/** Returns the clues that describe the host itself as it is now. `clues` come newest first. */
-export function selectClues({ clues, openPorts }: IdentificationInput): Clue[] {
-  const currentClues = omitSupersededValues(clues);
-  return omitSharedPrinter(omitImitatedMacModel(currentClues, openPorts), openPorts);
+/** Returns the clues that describe the host itself as it is now. `input.clues` come newest first. */
+export function selectClues(input: IdentificationInput): Clue[] {
+  const clues = omitSupersededValues(input.clues).filter(
+    (clue) => clue.kind !== 'model' || !isImitatedAppleModel(clue, input),
+  );
+  return omitSharedPrinter({ ...input, clues });
 }

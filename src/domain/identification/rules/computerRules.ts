@@ -15,7 +15,10 @@ export const COMPUTER_RULES: Rule[] = [
   { field: 'product', pattern: /\bsurface ?(pro|laptop|book|go)/, maker: 'Microsoft' },
   { field: 'product', pattern: /\b(chrome|pixel|mate|galaxy ?)book/ },
   // The names that Windows generates during setup.
-  { field: 'name', pattern: /^((desktop|laptop) [0-9a-z]{7,8}|win [0-9a-z]{11})$/ },
+  {
+    field: 'name',
+    pattern: /^((desktop|laptop) (?!printer|speaker)[0-9a-z]{7,8}|win [0-9a-z]{11})$/,
+  },
   { field: 'model', pattern: /^windows media player/, weight: WEIGHT.strong },
   { field: 'banner', pattern: /\b(microsoft iis|openssh for windows)\b/ },
   { field: 'name', pattern: /\braspberry ?pi/, weight: WEIGHT.weak, maker: 'Raspberry Pi' },

@@ -2,6 +2,8 @@ import { type Rule, WEIGHT } from './rule';
 
 export const PHONE_RULES: Rule[] = [
   { field: 'product', pattern: /(\b|s)iphone/, maker: 'Apple' },
+  // The logic boards of iPhone 7 and later.
+  { field: 'model', pattern: /^d\d{2,3}[a-z]?ap$/, maker: 'Apple' },
   { field: 'product', pattern: /\bpixel ?(\d{1,2}a?|fold|xl)(pro|\b)/, maker: 'Google' },
   { field: 'product', pattern: /\bgalaxy ?([ajms]\d|note|z ?f|xcover)/, maker: 'Samsung' },
   { field: 'product', pattern: /\bsm [afgjmns]\d{3}|\bs2\d (ultra|fe)\b/, maker: 'Samsung' },

@@ -21,11 +21,15 @@ export const PRINTER_RULES: Rule[] = [
   { field: 'name', pattern: /^(hp|npi)([0-9a-f]{6}|[0-9a-f]{12})$/, maker: 'HP' },
   { field: 'name', pattern: /^br[nw][0-9a-f]{12}$/, maker: 'Brother' },
   { field: 'name', pattern: /^epson[0-9a-f]{6}$/, maker: 'Epson' },
-  { field: 'banner', pattern: /^(hp http server|epson linux|canon http server|debut \d)/ },
+  {
+    field: 'banner',
+    pattern: /^(hp (http server|chai)|ews nic|epson linux|canon http server|debut \d)/,
+  },
+  { field: 'banner', pattern: /\b(printer|print server)\b/, weight: WEIGHT.weak },
   { field: 'category', pattern: /^printer$/ },
   { field: 'service', pattern: /^(ipps?|pdl datastream|printer) tcp$/, weight: WEIGHT.decisive },
   {
-    field: 'maker',
+    field: 'brand',
     pattern: /^(brother|epson|lexmark|kyocera|xerox|ricoh)\b/,
     weight: WEIGHT.weak,
   },

@@ -17,11 +17,14 @@ export const WEIGHT = {
 export type ClueField = 'model' | 'category' | 'service' | 'name' | 'banner' | 'maker';
 
 export interface Rule {
-  /** `product` is for a product name distinctive enough to match in a model, name or banner. */
-  field: ClueField | 'product';
+  /**
+   * `product` is a product name distinctive enough to match in a model, name or banner. `brand` is
+   * a company that makes one type of device, matched in a maker, model or banner.
+   */
+  field: ClueField | 'product' | 'brand';
   /** Tested against lowercase words with single spaces: `_ipp._tcp` is `ipp tcp`. */
   pattern: RegExp;
-  /** Defaults to `decisive` in a model or category, and to `strong` elsewhere. */
+  /** Defaults to `decisive` in a model or category, and to `strong` elsewhere and for a brand. */
   weight?: number;
   maker?: string;
 }

@@ -20,6 +20,7 @@ export const SMART_HOME_RULES: Rule[] = [
   { field: 'product', pattern: /\bharmony ?hub\b/, maker: 'Logitech' },
   { field: 'product', pattern: /\b(lifx|nanoleaf|yeelight|yeelink|wled|govee|wiz [0-9a-f]{6})\b/ },
   { field: 'product', pattern: /\b(tasmota|esphome|sonoff|tuya|meross|aqara|switchbot|lutron)\b/ },
+  { field: 'product', pattern: /\b(broadlink|twinkly|somfy|nuki bridge|simplisafe|ismartgate)\b/ },
   { field: 'product', pattern: /\b(ecobee\d?|tado|sensibo|rachio|rainmachine|roborock|awair)\b/ },
   { field: 'product', pattern: /\b(home ?assistant|homebridge|openhab|hubitat|smartthings)\b/ },
   { field: 'name', pattern: /^(espressif|esp ?(32|8266)|esp [0-9a-f]{6}$)/, maker: 'Espressif' },
@@ -32,6 +33,6 @@ export const SMART_HOME_RULES: Rule[] = [
   { field: 'service', pattern: /^(shelly|nanoleafapi|lutron|miio|elg|ecobee) (tcp|udp)$/ },
   {
     field: 'maker',
-    pattern: /^(espressif|tuya|shelly|signify|philips hue|ecobee|lutron|irobot)\b/,
+    pattern: /^(espressif|tuya|shelly|signify|philips hue|ecobee|lutron|irobot|wiz)\b/,
   },
 ];

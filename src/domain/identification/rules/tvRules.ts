@@ -2,6 +2,8 @@ import { type Rule, WEIGHT } from './rule';
 
 export const TV_RULES: Rule[] = [
   { field: 'product', pattern: /\bapple ?tv/, maker: 'Apple' },
+  // Apple TV logic boards.
+  { field: 'model', pattern: /^j(33i?|42d|105a|255|305)ap$/, maker: 'Apple' },
   {
     field: 'product',
     pattern: /\b(chromecast(?! audio| built)|google tv streamer)/,
@@ -14,6 +16,14 @@ export const TV_RULES: Rule[] = [
   { field: 'product', pattern: /\b(lg ?)?webos ?tv|\boled\d{2}[a-z]/, maker: 'LG' },
   { field: 'model', pattern: /^(u[aen]|q[aen]|g[qu])\d{2}[a-z]{1,2}\d/, maker: 'Samsung' },
   { field: 'name', pattern: /\bsamsung (\w+ series|the frame)\b|^tv samsung\b/, maker: 'Samsung' },
+  { field: 'name', pattern: /^tizen\b/, weight: WEIGHT.weak, maker: 'Samsung' },
+  {
+    field: 'model',
+    pattern: /^[demvp]\d{2,3}[a-z]?\d? [d-m]\d{1,2}$/,
+    weight: WEIGHT.strong,
+    maker: 'Vizio',
+  },
+  { field: 'model', pattern: /^tpm\d{3}e$/, maker: 'Philips' },
   { field: 'product', pattern: /\b(nvidia shield|shield android tv)\b/, maker: 'NVIDIA' },
   { field: 'product', pattern: /\bmi ?(box|tv)/, maker: 'Xiaomi' },
   { field: 'product', pattern: /\b((android|google|smart) ?tv|viera|tivo|libreelec|osmc)\b/ },
