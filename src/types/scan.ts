@@ -24,8 +24,12 @@ export type ScanHint =
 export interface Scan {
   id: string;
   networkId: string;
-  /** Also the time of each of the scan's observations. */
   startedAt: number;
+  /**
+   * The time of the scan's observations, which increases strictly from scan to scan. It equals
+   * `startedAt` unless the clock has not passed the previous scan's `observedAt`.
+   */
+  observedAt: number;
   endedAt: number | null;
   trigger: ScanTrigger;
   status: ScanStatus;
@@ -37,6 +41,10 @@ export interface Scan {
   checksRun: number;
   checksInconclusive: number;
 }
+
+export type ScanOutcome =
+  | { kind: 'saved'; scanId: string; status: ScanStatus }
+  | { kind: 'notStarted'; reason: 'noWifi' | 'scanInProgress' | 'localNetworkDenied' };
 
 /** One device in one scan; `scanId` and `deviceId` are its key. */
 export interface Observation {
