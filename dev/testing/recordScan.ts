@@ -1,0 +1,14 @@
+import { HOUR_MS } from '@/config/time';
+import { runScan } from '@/services/scan/runScan';
+import type { DiscoveredHost } from '@/types/probe';
+
+import type { TestServices } from './createTestServices';
+
+/** Advances the clock by an hour, runs a scan in which `hosts` respond and returns its id. */
+export async function recordScan(services: TestServices, hosts: DiscoveredHost[]): Promise<string> {
+  services.clock.advanceTime(HOUR_MS);
+  services.scanProbe.hosts = hosts;
+  const outcome = await runScan(services, { trigger: 'manual' });
+  if (outcome.kind !== 'saved') throw new Error(`runScan did not start: ${outcome.reason}`);
+  return outcome.scanId;
+}

@@ -1,0 +1,44 @@
+import { uniqBy } from 'es-toolkit';
+
+import { i18n } from '@/i18n';
+import { formatDeviceName } from '@/i18n/deviceText';
+import { getSettings } from '@/services/settings/settings';
+import type { ScanResultEntry } from '@/types/scanViews';
+import type { Services } from '@/types/services';
+
+import { getScanResult } from './getScanResult';
+
+const MAX_LISTED_DEVICES = 3;
+
+function formatBody(entries: ScanResultEntry[]): string {
+  const devices = entries
+    .slice(0, MAX_LISTED_DEVICES)
+    .map(({ device, ip }) => i18n.t('notification.device', { name: formatDeviceName(device), ip }))
+    .join(', ');
+  const count = entries.length - MAX_LISTED_DEVICES;
+  return count > 0 ? i18n.t('notification.truncatedList', { devices, count }) : devices;
+}
+
+/** Schedules at most one notification for the new devices of a saved scan. */
+export async function notifyNewDevices(
+  services: Pick<Services, 'database' | 'notifier' | 'settingsStorage'>,
+  scanId: string,
+): Promise<void> {
+  const { newDeviceAlerts } = await getSettings(services);
+  if (!newDeviceAlerts) return;
+
+  const { scan, entries } = await getScanResult(services, scanId);
+  // The user can review or delete a device in the early results, before the scan ends.
+  const newEntries = uniqBy(entries, ({ device }) => device.id).filter(
+    ({ badge, device }) => badge === 'new' && device.needsReview && !device.deleted,
+  );
+  if (newEntries.length === 0) return;
+
+  const network = scan.networkName ?? i18n.t('notification.unnamedNetwork');
+  await services.notifier.schedule({
+    scanId,
+    deviceIds: newEntries.map(({ device }) => device.id),
+    title: i18n.t('notification.title', { count: newEntries.length, network }),
+    body: formatBody(newEntries),
+  });
+}

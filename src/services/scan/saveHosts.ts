@@ -1,0 +1,55 @@
+import { differenceBy } from 'es-toolkit';
+
+import { insertEvents } from '@/db/changeEventRepository';
+import { upsertDevices } from '@/db/deviceRepository';
+import { upsertNetwork } from '@/db/networkRepository';
+import { insertObservations, selectScanObservations } from '@/db/observationRepository';
+import { applyScan } from '@/domain/inventory/applyScan';
+import type { NetworkInventory } from '@/services/networks/findMatchingNetwork';
+import { isAfterFirstScan } from '@/services/networks/isAfterFirstScan';
+import type { SqlExecutor } from '@/types/database';
+import type { Device } from '@/types/device';
+import type { DiscoveredHost } from '@/types/probe';
+import type { Scan } from '@/types/scan';
+
+import { listScanEvents } from './listScanEvents';
+
+interface SaveHostsInput extends NetworkInventory {
+  scan: Scan;
+  hosts: DiscoveredHost[];
+  createId: () => string;
+}
+
+/** Any scan proves presence, and only a completed scan proves absence. */
+function updatePresence(scan: Scan, knownDevices: Device[], observedDevices: Device[]): Device[] {
+  const missingDevices = differenceBy(knownDevices, observedDevices, ({ id }) => id).filter(
+    (device) => scan.status === 'completed' && device.inLastCompletedScan,
+  );
+  return [
+    ...observedDevices.map((device) => ({ ...device, inLastCompletedScan: true })),
+    ...missingDevices.map((device) => ({ ...device, inLastCompletedScan: false })),
+  ];
+}
+
+/** Adds `hosts` to `scan` and the inventory, except those that its early results have stored. */
+export async function saveHosts(sql: SqlExecutor, input: SaveHostsInput): Promise<void> {
+  const { scan, createId } = input;
+  const savedObservations = await selectScanObservations(sql, scan.id);
+  const savedDeviceIds = new Set(savedObservations.map(({ deviceId }) => deviceId));
+  const devices = input.devices.filter(({ id }) => !savedDeviceIds.has(id));
+  const hosts = differenceBy(input.hosts, savedObservations, ({ ip }) => ip);
+
+  const { network, observedDevices, observations } = applyScan({
+    network: input.network,
+    devices,
+    hosts,
+    observedAt: scan.observedAt,
+    createId,
+  });
+  await upsertNetwork(sql, network);
+  await upsertDevices(sql, updatePresence(scan, devices, observedDevices));
+  await insertObservations(sql, scan.id, observations);
+  if (isAfterFirstScan(network, scan.observedAt)) {
+    await insertEvents(sql, scan.id, listScanEvents(scan, devices, observations));
+  }
+}

@@ -1,0 +1,80 @@
+import { selectNetworkDevices } from '@/db/deviceRepository';
+import { requireNetwork, selectNetworks, upsertNetwork } from '@/db/networkRepository';
+import { selectScan, upsertScan } from '@/db/scanRepository';
+import { updateNetwork } from '@/domain/inventory/updateNetwork';
+import {
+  findMatchingNetwork,
+  type NetworkInventory,
+} from '@/services/networks/findMatchingNetwork';
+import type { SqlExecutor } from '@/types/database';
+import type { Network } from '@/types/network';
+import type { Scan } from '@/types/scan';
+import type { Services } from '@/types/services';
+
+import { listScanHints } from './listScanHints';
+import type { ProbeReport } from './ProbeRun';
+import { saveHosts } from './saveHosts';
+
+/** The inventory rules order observations by time, so it must increase whatever the clock does. */
+async function calculateObservedAt(sql: SqlExecutor, startedAt: number): Promise<number> {
+  const [latestNetwork] = await selectNetworks(sql);
+  return latestNetwork ? Math.max(startedAt, latestNetwork.lastSeen + 1) : startedAt;
+}
+
+async function loadInventory(sql: SqlExecutor, networkId: string): Promise<NetworkInventory> {
+  const network = await requireNetwork(sql, networkId);
+  return { network, devices: await selectNetworkDevices(sql, networkId) };
+}
+
+function buildNetwork(
+  known: Network | null,
+  report: ProbeReport,
+  { observedAt, createId }: { observedAt: number; createId: () => string },
+): Network {
+  const isCompleted = report.status === 'completed';
+  // A partial scan can match `known` on little evidence, and a stored BSSID would make that final.
+  const wifi = known && !isCompleted ? { ...report.wifi, ssid: null, bssid: null } : report.wifi;
+  const network = updateNetwork({ network: known, wifi, observedAt, createId });
+  if (!isCompleted) return network;
+  return { ...network, firstCompletedScanAt: network.firstCompletedScanAt ?? observedAt };
+}
+
+function buildScan(
+  { startedAt, trigger, status, failureReason, hostsProbed, hostsTotal }: ProbeReport,
+  fields: Pick<Scan, 'id' | 'networkId' | 'observedAt' | 'endedAt' | 'hints'>,
+): Scan {
+  const reportFields = { startedAt, trigger, status, failureReason, hostsProbed, hostsTotal };
+  return { ...fields, ...reportFields, score: null, checksRun: 0, checksInconclusive: 0 };
+}
+
+/** Stores `report` in one transaction. A `running` scan with `scanId` is continued. */
+export function saveScan(
+  { database, clock, createId }: Pick<Services, 'database' | 'clock' | 'createId'>,
+  scanId: string,
+  report: ProbeReport,
+): Promise<void> {
+  const { wifi, hosts, startedAt, status } = report;
+  return database.withTransaction(async (sql) => {
+    const storedScan = await selectScan(sql, scanId);
+    // Early results that were requested as the scan ended can arrive after the final ones.
+    if (storedScan && storedScan.status !== 'running') return;
+
+    const observedAt = storedScan?.observedAt ?? (await calculateObservedAt(sql, startedAt));
+    const known = storedScan
+      ? await loadInventory(sql, storedScan.networkId)
+      : await findMatchingNetwork(sql, wifi, hosts);
+    const devices = known?.devices ?? [];
+    const network = buildNetwork(known?.network ?? null, report, { observedAt, createId });
+    const scan = buildScan(report, {
+      id: scanId,
+      networkId: network.id,
+      observedAt,
+      endedAt: status === 'running' ? null : Math.max(startedAt, clock.getTime()),
+      hints: listScanHints(report, devices),
+    });
+
+    await upsertNetwork(sql, network);
+    await upsertScan(sql, scan);
+    await saveHosts(sql, { scan, network, devices, hosts, createId });
+  });
+}
