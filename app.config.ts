@@ -24,6 +24,34 @@ const ios: ExpoConfig['ios'] = {
   },
 };
 
+const UNUSED_LIBRARY_PERMISSIONS = [
+  // From the project template and expo-file-system.
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
+  // From expo-application.
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // From expo-notifications: push messages and launcher badge counts.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const android: ExpoConfig['android'] = {
   package: APP_ID,
   adaptiveIcon: {
@@ -44,16 +72,12 @@ const android: ExpoConfig['android'] = {
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.POST_NOTIFICATIONS',
   ],
-  // The project template and expo-file-system declare these.
-  blockedPermissions: [
-    'android.permission.READ_EXTERNAL_STORAGE',
-    'android.permission.WRITE_EXTERNAL_STORAGE',
-    'android.permission.SYSTEM_ALERT_WINDOW',
-    'android.permission.VIBRATE',
-  ],
+  blockedPermissions: UNUSED_LIBRARY_PERMISSIONS,
 };
 
 const plugins: ExpoConfig['plugins'] = [
+  // First in the list, because the plugins' file changes are applied in reverse order.
+  './plugins/withoutUnusedIosCapabilities',
   './plugins/withAndroidBackup',
   '@react-native-vector-icons/material-design-icons',
   'expo-background-task',
@@ -64,7 +88,8 @@ const plugins: ExpoConfig['plugins'] = [
         'Your phone shares the name of your Wi-Fi only with location access. Netroster never reads or stores where you are.',
       locationAlwaysPermission: false,
       locationAlwaysAndWhenInUsePermission: false,
-      motionUsagePermission: false,
+      // expo-location links CoreMotion, and App Store Connect rejects a build without this text.
+      motionUsagePermission: 'Netroster does not use your motion or fitness activity.',
     },
   ],
   ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
