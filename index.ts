@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createPhoneServices } from '@/platform/createPhoneServices';
+
+const services = createPhoneServices();
+
+function Root() {
+  return createElement(App, { services });
+}
+
+registerRootComponent(Root);
