@@ -14,8 +14,6 @@ const SINGLE_VALUE_KINDS: ClueKind[] = [
 
 const PRINT_SERVICE = /^_(ipps?|pdl-datastream|printer|uscans?|scanner)\._tcp$/;
 const PRINT_SERVER_TYPES: DeviceType[] = ['computer', 'storage', 'router'];
-/** CUPS names a shared queue "printer @ host". */
-const SHARED_QUEUE_SEPARATOR = ' @ ';
 
 const APPLE_ONLY_SERVICE = /^_(companion-link|apple-mobdev2|rdlink)\._tcp$/;
 const FILE_SERVICE = /^_(smb|afpovertcp|adisk)\._tcp$/;
@@ -73,7 +71,6 @@ function omitSharedPrinter({ clues, openPorts, isGateway }: IdentificationInput)
   const hostClues = clues.filter((clue) => !printClues.includes(clue));
   const isShared =
     isGateway ||
-    printClues.some((clue) => clue.value.includes(SHARED_QUEUE_SEPARATOR)) ||
     PRINT_SERVER_TYPES.includes(estimateType(matchRules(hostClues, openPorts)).deviceType);
   return isShared ? hostClues : clues;
 }
