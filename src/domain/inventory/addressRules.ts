@@ -8,7 +8,7 @@ import {
   hasDistinctIdentity,
   hasNewEvidence,
 } from './conflicts';
-import { extractEvidence } from './evidence';
+import { type Evidence, extractEvidence, listNonGenericValues } from './evidence';
 import { matchHostnames } from './identityRules';
 
 const WEAK_HOSTNAME_TIMEOUT_MS = DAY_MS;
@@ -16,6 +16,10 @@ const ADDRESS_TIMEOUT_MS = 7 * DAY_MS;
 
 function wasSeenSince(device: Device, time: number): boolean {
   return device.inLastCompletedScan || device.lastSeen >= time;
+}
+
+function isContradicted(host: Evidence, device: Evidence): boolean {
+  return hasConflict(host, device) || hasDistinctIdentity(host, device);
 }
 
 /** Returns the time at which each address was last in use, also by a device that has moved since. */
@@ -53,6 +57,19 @@ export function createIpAndHostnameRule(observedAt: number): MatchRule {
   };
 }
 
+/**
+ * Follows a device to a new address while its own hostname source is silent. A stale reverse DNS
+ * name can only remain on an address that the device has held, so those addresses are excluded.
+ */
+export const NEW_LEASE_RULE: MatchRule = {
+  method: 'hostname',
+  listKeys: ({ evidence }) => listNonGenericValues(evidence.reverseDnsHostnames),
+  evaluatePair(host, { device, evidence }) {
+    const isPossiblyStale = device.ipHistory.some(({ ip }) => ip === host.ip);
+    return isPossiblyStale || isContradicted(host.evidence, evidence) ? 'rejected' : 'unconfirmed';
+  },
+};
+
 export function createIpRule(
   devices: Device[],
   sharedValues: ReadonlySet<string>,
@@ -68,8 +85,7 @@ export function createIpRule(
       const isPossible =
         isLastHolder &&
         wasSeenSince(device, observedAt - ADDRESS_TIMEOUT_MS) &&
-        !hasConflict(host.evidence, evidence) &&
-        !hasDistinctIdentity(host.evidence, evidence) &&
+        !isContradicted(host.evidence, evidence) &&
         // Unconfirmed clues can block too: one answer must not cover two different hosts.
         !hasConflict(host.evidence, extractEvidence(device.clues, sharedValues));
       if (!isPossible) return 'rejected';

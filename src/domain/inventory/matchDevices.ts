@@ -1,7 +1,7 @@
 import type { Device } from '@/types/device';
 import type { DiscoveredHost } from '@/types/probe';
 
-import { createIpAndHostnameRule, createIpRule } from './addressRules';
+import { createIpAndHostnameRule, createIpRule, NEW_LEASE_RULE } from './addressRules';
 import { assignMatches, createDeviceCandidate, type DeviceMatch } from './assignMatches';
 import { listConfirmedClues } from './clues';
 import { extractEvidence } from './evidence';
@@ -24,6 +24,7 @@ export function matchDevices(input: MatchDevicesInput): Map<string, DeviceMatch>
     STABLE_ID_RULE,
     createIpAndHostnameRule(observedAt),
     HOSTNAME_RULE,
+    NEW_LEASE_RULE,
     createIpRule(devices, sharedValues, observedAt),
   ];
   const hostCandidates = hosts.map(({ ip, responseMethod, clues }) => ({
