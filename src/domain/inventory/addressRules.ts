@@ -2,17 +2,17 @@ import { DAY_MS } from '@/config/time';
 import type { Device } from '@/types/device';
 
 import type { MatchRule } from './assignMatches';
-import {
-  hasConflict,
-  hasDifferentIdentifiers,
-  hasDistinctIdentity,
-  hasNewEvidence,
-} from './conflicts';
+import { hasConflict, hasChangedIdentity, hasDistinctIdentity, hasNewEvidence } from './conflicts';
 import { type Evidence, extractEvidence, listNonGenericValues } from './evidence';
 import { matchHostnames } from './identityRules';
 
 const WEAK_HOSTNAME_TIMEOUT_MS = DAY_MS;
 const ADDRESS_TIMEOUT_MS = 7 * DAY_MS;
+
+interface AddressContext {
+  lastHolders: ReadonlySet<Device>;
+  observedAt: number;
+}
 
 function wasSeenSince(device: Device, time: number): boolean {
   return device.inLastCompletedScan || device.lastSeen >= time;
@@ -22,26 +22,21 @@ function isContradicted(host: Evidence, device: Evidence): boolean {
   return hasConflict(host, device) || hasDistinctIdentity(host, device);
 }
 
-/** Returns the time at which each address was last in use, also by a device that has moved since. */
-function mapLastUseTimes(devices: Device[]): Map<string, number> {
+/** Returns the devices whose address no other device has used since, not even one that moved on. */
+export function findLastHolders(devices: Device[]): Set<Device> {
   const lastUseTimes = new Map<string, number>();
   for (const { ip, lastSeen } of devices.flatMap((device) => device.ipHistory)) {
-    lastUseTimes.set(ip, Math.max(lastSeen, lastUseTimes.get(ip) ?? lastSeen));
+    lastUseTimes.set(ip, Math.max(lastSeen, lastUseTimes.get(ip) ?? 0));
   }
-  return lastUseTimes;
+  return new Set(devices.filter(({ ip, lastSeen }) => lastSeen >= (lastUseTimes.get(ip) ?? 0)));
 }
 
-/** Returns the ids of the devices that have not been missing since the user's confirm or split. */
-export function findAnsweredDeviceIds(devices: Device[]): Set<string> {
-  // The phone is in every scan, so its record also dates a cancelled or failed one.
-  const previousScanAt = devices.find((device) => device.isThisPhone)?.lastSeen ?? Infinity;
-  const answeredDevices = devices.filter(
-    (device) => device.isIdentityAnswered && wasSeenSince(device, previousScanAt),
-  );
-  return new Set(answeredDevices.map((device) => device.id));
+/** The user's confirm or split holds until the device is missing from a completed scan. */
+export function hasValidAnswer(device: Device): boolean {
+  return device.isIdentityAnswered && device.inLastCompletedScan;
 }
 
-export function createIpAndHostnameRule(observedAt: number): MatchRule {
+export function createIpAndHostnameRule({ lastHolders, observedAt }: AddressContext): MatchRule {
   return {
     method: 'ipAndHostname',
     listKeys: ({ ip }) => [ip],
@@ -50,9 +45,10 @@ export function createIpAndHostnameRule(observedAt: number): MatchRule {
       if (hostnameMatch === null) return 'rejected';
       if (hostnameMatch === 'selfReported') return 'confirmed';
 
+      if (!lastHolders.has(device)) return 'rejected';
       if (!wasSeenSince(device, observedAt - WEAK_HOSTNAME_TIMEOUT_MS)) return 'rejected';
       if (hostnameMatch === 'generic' && device.unconfirmedSince !== null) return 'unconfirmed';
-      return hasDifferentIdentifiers(host.evidence, evidence) ? 'unconfirmed' : 'confirmed';
+      return hasChangedIdentity(host.evidence, evidence) ? 'unconfirmed' : 'confirmed';
     },
   };
 }
@@ -70,28 +66,20 @@ export const NEW_LEASE_RULE: MatchRule = {
   },
 };
 
-export function createIpRule(
-  devices: Device[],
-  sharedValues: ReadonlySet<string>,
-  observedAt: number,
-): MatchRule {
-  const lastUseTimes = mapLastUseTimes(devices);
-  const answeredDeviceIds = findAnsweredDeviceIds(devices);
+export function createIpRule({ lastHolders, observedAt }: AddressContext): MatchRule {
   return {
     method: 'ip',
     listKeys: ({ ip }) => [ip],
     evaluatePair(host, { device, evidence }) {
-      const isLastHolder = device.lastSeen >= (lastUseTimes.get(host.ip) ?? device.lastSeen);
       const isPossible =
-        isLastHolder &&
+        lastHolders.has(device) &&
         wasSeenSince(device, observedAt - ADDRESS_TIMEOUT_MS) &&
         !isContradicted(host.evidence, evidence) &&
         // Unconfirmed clues can block too: one answer must not cover two different hosts.
-        !hasConflict(host.evidence, extractEvidence(device.clues, sharedValues));
+        !hasConflict(host.evidence, extractEvidence(device.clues));
       if (!isPossible) return 'rejected';
 
-      const isAnswered =
-        answeredDeviceIds.has(device.id) && !hasNewEvidence(host.evidence, evidence);
+      const isAnswered = hasValidAnswer(device) && !hasNewEvidence(host.evidence, evidence);
       return isAnswered ? 'confirmed' : 'unconfirmed';
     },
   };

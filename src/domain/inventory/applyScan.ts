@@ -6,7 +6,7 @@ import type { Network } from '@/types/network';
 import type { DiscoveredHost } from '@/types/probe';
 import type { Observation } from '@/types/scan';
 
-import { findAnsweredDeviceIds } from './addressRules';
+import { hasValidAnswer } from './addressRules';
 import type { DeviceMatch } from './assignMatches';
 import { createDevice } from './createDevice';
 import { extractEvidence } from './evidence';
@@ -31,11 +31,7 @@ interface ApplyScanResult {
   observations: Omit<Observation, 'scanId'>[];
 }
 
-function updateDevice(
-  match: DeviceMatch,
-  state: ObservedState,
-  isIdentityAnswered: boolean,
-): Device {
+function updateDevice(match: DeviceMatch, state: ObservedState): Device {
   const { device, isConfirmed } = match;
   if (isConfirmed) {
     return {
@@ -43,7 +39,7 @@ function updateDevice(
       ...state,
       unconfirmedSince: null,
       confirmedState: null,
-      isIdentityAnswered,
+      isIdentityAnswered: hasValidAnswer(device),
     };
   }
   return {
@@ -64,14 +60,13 @@ export function applyScan(input: ApplyScanInput): ApplyScanResult {
     ...findSharedValues(hosts.map((host) => extractEvidence(host.clues))),
   ]);
   const matches = matchDevices({ hosts, devices, sharedValues, observedAt });
-  const answeredDeviceIds = findAnsweredDeviceIds(devices);
   const context = { gatewayIp: network.gatewayIp, sharedValues, observedAt };
 
   const results = hosts.map((host) => {
     const match = matches.get(host.ip);
     const { state, observation } = observeHost(host, match, context);
     const device = match
-      ? updateDevice(match, state, answeredDeviceIds.has(match.device.id))
+      ? updateDevice(match, state)
       : createDevice({
           ...state,
           id: createId(),

@@ -76,11 +76,19 @@ export function hasDistinctIdentity(host: Evidence, device: Evidence): boolean {
 }
 
 /** True if both sides have identifiers and share none. A new UDN alone can be a reboot. */
-export function hasDifferentIdentifiers(host: Evidence, device: Evidence): boolean {
+function hasDifferentIdentifiers(host: Evidence, device: Evidence): boolean {
   const isUdn = ({ sourceKey }: SourcedValue) => sourceKey === UDN_SOURCE_KEY;
   const isPossibleReboot =
     [...host.macAddresses, ...host.stableIds].every(isUdn) && device.stableIds.some(isUdn);
   return !isPossibleReboot && areDisjoint(listIdentifierValues(host), listIdentifierValues(device));
+}
+
+/** True if an identifier or the name set on the device differs, which outweighs a weak hostname. */
+export function hasChangedIdentity(host: Evidence, device: Evidence): boolean {
+  return (
+    hasDifferentIdentifiers(host, device) ||
+    hasSourceConflict(host.friendlyNames, device.friendlyNames)
+  );
 }
 
 /** True if `host` reports an identifier, model or name that `device` does not have. */

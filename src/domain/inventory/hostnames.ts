@@ -1,5 +1,5 @@
 const PLACEHOLDER_NAME = /^(unknown|\(?none\)?|\(?null\)?|[\s*?._-]*)$/i;
-const EMBEDDED_ADDRESS = /(^|[^0-9a-f])\d{1,3}([._-]\d{1,3}){3}($|\.)/i;
+const EMBEDDED_ADDRESS = /(^|\D)\d{1,3}([._-]\d{1,3}){3}($|\.)/;
 const ADDRESS_ONLY = /^\d{1,3}(\.\d{1,3}){3}$/;
 const NUMERIC_SUFFIX = /[-_ ]?\(?\d+\)?$/;
 const HEX_IDENTIFIER = /[0-9a-f]{12}|([0-9a-f]{2}[:-]){5}[0-9a-f]{2}|^(?=.*\d)[0-9a-f]{8,}$/i;

@@ -1,7 +1,12 @@
 import type { Device } from '@/types/device';
 import type { DiscoveredHost } from '@/types/probe';
 
-import { createIpAndHostnameRule, createIpRule, NEW_LEASE_RULE } from './addressRules';
+import {
+  createIpAndHostnameRule,
+  createIpRule,
+  findLastHolders,
+  NEW_LEASE_RULE,
+} from './addressRules';
 import { assignMatches, createDeviceCandidate, type DeviceMatch } from './assignMatches';
 import { listConfirmedClues } from './clues';
 import { extractEvidence } from './evidence';
@@ -18,14 +23,15 @@ interface MatchDevicesInput {
 /** Returns matches by host address. A host without a match is a new device. */
 export function matchDevices(input: MatchDevicesInput): Map<string, DeviceMatch> {
   const { hosts, devices, sharedValues, observedAt } = input;
+  const addressContext = { lastHolders: findLastHolders(devices), observedAt };
   const rules = [
     THIS_PHONE_RULE,
     MAC_RULE,
     STABLE_ID_RULE,
-    createIpAndHostnameRule(observedAt),
+    createIpAndHostnameRule(addressContext),
     HOSTNAME_RULE,
     NEW_LEASE_RULE,
-    createIpRule(devices, sharedValues, observedAt),
+    createIpRule(addressContext),
   ];
   const hostCandidates = hosts.map(({ ip, responseMethod, clues }) => ({
     id: ip,
