@@ -17,7 +17,7 @@ type RawValue = string | null | undefined;
 export type RawClueValues = Partial<Record<ClueKind, RawValue | RawValue[]>>;
 
 /** Returns one line of at most `MAX_TEXT_LENGTH` code points, without control characters. */
-export function sanitizeText(text: string): string {
+function sanitizeText(text: string): string {
   const line = text
     .replace(CONTROL_CHARACTERS, '')
     .replace(BIDIRECTIONAL_AND_ZERO_WIDTH_CHARACTERS, '')

@@ -12,7 +12,7 @@ import { createScanContext, type ScanContext } from './scanContext';
 import type { EvidenceSource } from './sources/EvidenceSource';
 import { openBonjourSource } from './sources/openBonjourSource';
 import { UNICAST_SOURCES, withSources } from './sources/withSources';
-import { sweepAddress, sweepMulticastGroups } from './sweep';
+import { sendSweepRequests, sweepAddress, sweepMulticastGroups } from './sweep';
 
 interface ScanTargets {
   /** The gateway and the addresses of known devices. */
@@ -46,7 +46,11 @@ async function runStages(
 
   async function scanAddress(ip: string, sweepIndex: number): Promise<void> {
     await sweepAddress(context, sources, ip, sweepIndex);
-    if (registry.isSilent(ip)) await portScanner.scanSilentAddress(ip, await interceptedPorts);
+    if (registry.isSilent(ip)) {
+      // ARP has not failed, so a host is probable. Its replies arrive during the port probes.
+      sendSweepRequests(context, sources, ip);
+      await portScanner.scanSilentAddress(ip, await interceptedPorts);
+    }
     if (!registry.hasResponded(ip)) progress.markProbed(ip);
   }
 

@@ -8,18 +8,26 @@ const UNICAST_TIMEOUTS_MS = [SWEEP_REPEAT_DELAY_MS, ARP_TIMEOUT_MS - SWEEP_REPEA
 
 const MULTICAST_ATTEMPT_COUNT = 2;
 
+export function sendSweepRequests(
+  { signal }: ScanContext,
+  sources: EvidenceSource[],
+  ip: string,
+): void {
+  if (!signal.aborted) sources.forEach((source) => source.probeAddress?.(ip));
+}
+
 /** Resolves when `ip` responds, is unreachable, or has been silent for `ARP_TIMEOUT_MS`. */
 export async function sweepAddress(
-  { registry, signal, waiter }: ScanContext,
+  context: ScanContext,
   sources: EvidenceSource[],
   ip: string,
   sweepIndex: number,
 ): Promise<void> {
+  const { registry, waiter } = context;
   await waiter.waitForDelay(sweepIndex * SWEEP_INTERVAL_MS);
 
   for (const timeoutMs of UNICAST_TIMEOUTS_MS) {
-    if (signal.aborted) return;
-    sources.forEach((source) => source.probeAddress?.(ip));
+    sendSweepRequests(context, sources, ip);
     await waiter.waitUntil(() => !registry.isSilent(ip), timeoutMs);
     if (!registry.isSilent(ip)) return;
   }

@@ -1,3 +1,5 @@
+import PQueue from 'p-queue';
+
 import { SCAN_PORTS, type ScanPort } from '@/config/scan';
 import { EMPTY_BANNER } from '@/scanner/protocols/BannerProtocol';
 import type { ScanContext } from '@/scanner/scanContext';
@@ -11,6 +13,9 @@ import {
   isTcpResponse,
   runConnection,
 } from './connections';
+
+/** Enough to fill the connection queue, and few enough for an abort to drain it quickly. */
+const MAX_ACTIVE_SILENT_ADDRESSES = 8;
 
 function createTarget(ip: string, port: ScanPort) {
   return { ip, port, read: BANNER_PROTOCOLS[port]?.createReadOptions(ip, port) };
@@ -26,6 +31,7 @@ function getPortState(firstResult: TcpResult, lastResult: TcpResult): PortState 
 export class PortScanner {
   /** Connections started while their address was silent, by `ip:port`. Each is a first attempt. */
   private readonly silentAttempts = new Map<string, Promise<TcpResult>>();
+  private readonly silentAddressQueue = new PQueue({ concurrency: MAX_ACTIVE_SILENT_ADDRESSES });
 
   constructor(private readonly context: ScanContext) {}
 
@@ -36,11 +42,15 @@ export class PortScanner {
 
   /** Connects once to each port, until `ip` responds or is unreachable. */
   async scanSilentAddress(ip: string, interceptedPorts: number[]): Promise<void> {
+    const { connectionQueue, signal } = this.context;
     const ports = SCAN_PORTS.filter((port) => !interceptedPorts.includes(port));
-    await this.context.connectionQueue.addAll(
-      ports.map((port) => () => this.probeSilentPort(ip, port)),
-      { priority: CONNECTION_PRIORITY.silentAddress },
-    );
+    await this.silentAddressQueue.add(async () => {
+      if (signal.aborted) return;
+      await connectionQueue.addAll(
+        ports.map((port) => () => this.probeSilentPort(ip, port)),
+        { priority: CONNECTION_PRIORITY.silentAddress },
+      );
+    });
   }
 
   private async probeSilentPort(ip: string, port: ScanPort): Promise<void> {

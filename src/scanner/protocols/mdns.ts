@@ -16,6 +16,7 @@ export const SERVICE_ENUMERATION_QUESTION: DnsQuestion = {
 };
 
 const MAX_RECORDS_PER_SENDER = 160;
+const MAX_HOSTNAMES_PER_SENDER = 16;
 const SERVICE_TYPE_NAME = /^_[\w-]+\._(tcp|udp)\.local$/i;
 const SERVICE_INSTANCE_NAME = /^(.+)\.(_[\w-]+\._(?:tcp|udp))\.local$/is;
 
@@ -103,18 +104,14 @@ export class MdnsRecordSet {
   }
 
   /** Clues belong to the address in their A record: a proxy or reflector sends those of others. */
-  getCluesByIp(): Map<string, Clue[]> {
+  listHostClues(isTarget: (ip: string) => boolean): { ip: string; clues: Clue[] }[] {
     const services = this.listServices();
-    const cluesByIp = new Map<string, Clue[]>();
-    for (const { ip, hostname } of this.listHostAddresses()) {
+    const hostAddresses = this.listHostAddresses().filter(({ ip }) => isTarget(ip));
+    return hostAddresses.slice(0, MAX_HOSTNAMES_PER_SENDER).map(({ ip, hostname }) => {
       const hostServices = services.filter((service) => isSameName(service.hostname, hostname));
-      cluesByIp.set(ip, [
-        ...(cluesByIp.get(ip) ?? []),
-        ...createClues('mdns', { hostname }),
-        ...hostServices.flatMap(extractServiceClues),
-      ]);
-    }
-    return cluesByIp;
+      const serviceClues = hostServices.flatMap(extractServiceClues);
+      return { ip, clues: [...createClues('mdns', { hostname }), ...serviceClues] };
+    });
   }
 
   private listRecords<Type extends MdnsRecord['type']>(type: Type): RecordOfType<Type>[] {

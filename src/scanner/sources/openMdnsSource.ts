@@ -50,7 +50,9 @@ export async function openMdnsSource(context: ScanContext): Promise<EvidenceSour
     const hasNewRecords = records.addRecords(decodeDnsResponse(payload)?.records ?? []);
     if (!hasNewRecords) return;
 
-    records.getCluesByIp().forEach((clues, ownerIp) => registry.recordClues(ownerIp, clues));
+    for (const owner of records.listHostClues((address) => registry.isTarget(address))) {
+      registry.recordClues(owner.ip, owner.clues);
+    }
     records.listOpenQuestions().forEach((question) => askQuestionOnce(ip, question));
   }
 
