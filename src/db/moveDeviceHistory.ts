@@ -19,10 +19,11 @@ export async function moveDeviceHistory(
     'SELECT id, scan_key AS scanKey FROM scans WHERE observed_at = ?',
     [target.firstSeen],
   );
+  const firstScanKey = firstScan?.scanKey ?? null;
   // The events of that scan compare two different devices.
   await sql.runStatement(
     `DELETE FROM change_events WHERE device_key = ${DEVICE_KEY} AND scan_key = ?`,
-    [sourceDeviceId, firstScan?.scanKey ?? null],
+    [sourceDeviceId, firstScanKey],
   );
   for (const table of DEVICE_HISTORY_TABLES) {
     await sql.runStatement(
@@ -32,5 +33,11 @@ export async function moveDeviceHistory(
       [target.id, sourceDeviceId, target.firstSeen],
     );
   }
+  await sql.runStatement(
+    `UPDATE observations
+     SET identity_unconfirmed = FALSE, match_method = iif(scan_key = ?, 'new', match_method)
+     WHERE device_key = ${DEVICE_KEY}`,
+    [firstScanKey, target.id],
+  );
   return firstScan?.id ?? null;
 }

@@ -28,9 +28,15 @@ async function splitHistory(sql: SqlExecutor, original: Device, created: Device)
     networkId: network.id,
     observedAt: original.lastSeen,
   });
+  if (absenceScan === null) {
+    // Only partial scans have followed, and they cannot prove that `original` is absent.
+    if (arrivalScanId !== null)
+      await upsertDevices(sql, [{ ...original, inLastCompletedScan: true }]);
+    return;
+  }
   // An absence that began before `created.firstSeen` has its event already.
-  const isAbsenceUnrecorded = absenceScan !== null && absenceScan.observedAt >= created.firstSeen;
-  if (isAbsenceUnrecorded && isAfterFirstScan(network, absenceScan.observedAt)) {
+  const { observedAt } = absenceScan;
+  if (observedAt >= created.firstSeen && isAfterFirstScan(network, observedAt)) {
     await insertEvents(sql, absenceScan.id, [
       { deviceId: original.id, kind: 'missing', before: original.ip, after: null },
     ]);

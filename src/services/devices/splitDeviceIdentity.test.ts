@@ -1,0 +1,115 @@
+import { deleteScan } from '@/services/history/deleteScan';
+import { getScanResult } from '@/services/scan/getScanResult';
+import { NAMELESS_PRINTER, PRINTER, ROUTER } from '@/services/scan/testing/hosts';
+import { findDevice } from '@/services/scan/testing/queries';
+import { buildHost } from '@dev/fakes/buildHost';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { recordScan } from '@dev/testing/recordScan';
+
+import { confirmDeviceIdentity } from './confirmDeviceIdentity';
+import { getDeviceDetail } from './getDeviceDetail';
+import { getObservation } from './getObservation';
+import { splitDeviceIdentity } from './splitDeviceIdentity';
+import { trustDevices } from './trustDevices';
+
+let services;
+let printerId;
+
+beforeEach(async () => {
+  services = createTestServices();
+  await recordScan(services, [ROUTER, PRINTER]);
+  printerId = (await findDevice(services, 'printer-1')).id;
+  await trustDevices(services, [printerId]);
+});
+
+const STRANGER = buildHost({ ip: PRINTER.ip, openPorts: [22] });
+
+async function listChangeKinds(scanId: string) {
+  const { changes } = await getScanResult(services, scanId);
+  return changes.map(({ kind, deviceId }) => [kind, deviceId]);
+}
+
+it('needs review for a trusted device until its identity is confirmed', async () => {
+  await recordScan(services, [ROUTER, NAMELESS_PRINTER]);
+  expect(await getDeviceDetail(services, printerId)).toMatchObject({ needsReview: true });
+
+  await confirmDeviceIdentity(services, printerId);
+
+  expect(await getDeviceDetail(services, printerId)).toMatchObject({
+    identityUnconfirmed: false,
+    needsReview: false,
+  });
+});
+
+it('moves the unconfirmed observations to a new unreviewed device', async () => {
+  await recordScan(services, [ROUTER, STRANGER]);
+  await recordScan(services, [ROUTER, STRANGER]);
+
+  const createdId = await splitDeviceIdentity(services, printerId);
+
+  expect(await getDeviceDetail(services, createdId)).toMatchObject({
+    reviewStatus: 'unreviewed',
+    lastKnownName: null,
+    observationCount: 2,
+    inLastScan: true,
+  });
+  expect(await getDeviceDetail(services, printerId)).toMatchObject({
+    reviewStatus: 'trusted',
+    identityUnconfirmed: false,
+    observationCount: 1,
+    inLastScan: false,
+  });
+});
+
+it('makes the first moved observation a first observation', async () => {
+  const scanId = await recordScan(services, [ROUTER, STRANGER]);
+
+  const deviceId = await splitDeviceIdentity(services, printerId);
+
+  expect(await getObservation(services, { scanId, deviceId })).toMatchObject({
+    matchMethod: 'new',
+    identityUnconfirmed: false,
+  });
+});
+
+it('replaces the changes between the two devices with added and missing', async () => {
+  const scanId = await recordScan(services, [ROUTER, STRANGER]);
+
+  const createdId = await splitDeviceIdentity(services, printerId);
+
+  expect(await listChangeKinds(scanId)).toEqual([
+    ['added', createdId],
+    ['missing', printerId],
+  ]);
+});
+
+it('moves later events to the new device', async () => {
+  await recordScan(services, [ROUTER, STRANGER]);
+  const scanId = await recordScan(services, [ROUTER]);
+
+  const createdId = await splitDeviceIdentity(services, printerId);
+
+  expect(await listChangeKinds(scanId)).toEqual([['missing', createdId]]);
+});
+
+it('adds no second missing event when the original was already absent', async () => {
+  await recordScan(services, [ROUTER]);
+  const scanId = await recordScan(services, [ROUTER, STRANGER]);
+
+  const createdId = await splitDeviceIdentity(services, printerId);
+
+  expect(await listChangeKinds(scanId)).toEqual([['added', createdId]]);
+});
+
+it('splits after the first unconfirmed scan was deleted', async () => {
+  await deleteScan(services, await recordScan(services, [ROUTER, STRANGER]));
+  await recordScan(services, [ROUTER, STRANGER]);
+
+  const createdId = await splitDeviceIdentity(services, printerId);
+
+  expect(await getDeviceDetail(services, createdId)).toMatchObject({ observationCount: 1 });
+});
+
+it('rejects a device whose identity is confirmed', async () => {
+  await expect(splitDeviceIdentity(services, printerId)).rejects.toThrow('unconfirmed identity');
+});

@@ -1,0 +1,51 @@
+import { range } from 'es-toolkit';
+
+import { deleteDevice } from '@/services/devices/deleteDevice';
+import { ROUTER, TV, VISITOR } from '@/services/scan/testing/hosts';
+import { findDevice, getLatestNetwork } from '@/services/scan/testing/queries';
+import { buildHost } from '@dev/fakes/buildHost';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { recordScan } from '@dev/testing/recordScan';
+
+import { getNetworkOverview } from './getNetworkOverview';
+
+let services;
+let networkId;
+
+beforeEach(async () => {
+  services = createTestServices();
+  await recordScan(services, [ROUTER]);
+  networkId = (await getLatestNetwork(services)).id;
+});
+
+it('returns the last scan and the newest event of each device', async () => {
+  await recordScan(services, [ROUTER, TV, VISITOR]);
+  const scanId = await recordScan(services, [ROUTER, TV]);
+
+  expect(await getNetworkOverview(services, networkId)).toMatchObject({
+    lastScan: { id: scanId },
+    recentChanges: [
+      { kind: 'missing', device: { ip: VISITOR.ip }, scanId, occurredAt: services.clock.getTime() },
+      { kind: 'added', device: { ip: TV.ip } },
+    ],
+  });
+});
+
+it('limits recent changes to 5 devices', async () => {
+  await recordScan(services, [
+    ROUTER,
+    ...range(10, 18).map((octet) => buildHost({ ip: `192.0.2.${octet}` })),
+  ]);
+
+  const { recentChanges } = await getNetworkOverview(services, networkId);
+
+  expect(recentChanges).toHaveLength(5);
+});
+
+it('omits the changes of deleted devices', async () => {
+  await recordScan(services, [ROUTER, VISITOR]);
+
+  await deleteDevice(services, (await findDevice(services, 'visitor-pc')).id);
+
+  expect(await getNetworkOverview(services, networkId)).toMatchObject({ recentChanges: [] });
+});

@@ -1,0 +1,99 @@
+import { getDeviceDetail } from '@/services/devices/getDeviceDetail';
+import { listDevices } from '@/services/devices/listDevices';
+import { trustDevices } from '@/services/devices/trustDevices';
+import { updateDevice } from '@/services/devices/updateDevice';
+import { LAPTOP, ROUTER, TV } from '@/services/scan/testing/hosts';
+import { findDevice, listChanges } from '@/services/scan/testing/queries';
+import { buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { recordScan } from '@dev/testing/recordScan';
+
+import { listNetworks } from './listNetworks';
+import { mergeNetworks } from './mergeNetworks';
+import { renameNetwork } from './renameNetwork';
+import { recordScanOnNewSubnet } from './testing/recordScanOnNewSubnet';
+
+const NEW_ROUTER = buildHost({ ip: ROUTER.ip, stableId: 'new-router-udn' });
+
+let services;
+let networkIds;
+
+beforeEach(async () => {
+  services = createTestServices();
+  await recordScan(services, [ROUTER, TV, LAPTOP]);
+  const deviceId = (await findDevice(services, 'lounge-tv')).id;
+  await updateDevice(services, { deviceId, edits: { customName: 'TV', note: 'Bought in May' } });
+  await recordScanOnNewSubnet(services, [NEW_ROUTER, TV]);
+  const [network, known] = await listNetworks(services);
+  networkIds = { networkId: network.id, knownNetworkId: known.id };
+});
+
+it('leaves the known network, with its name and the new subnet', async () => {
+  await renameNetwork(services, { networkId: networkIds.knownNetworkId, customName: 'Home' });
+
+  const id = await mergeNetworks(services, networkIds);
+
+  expect(await listNetworks(services)).toMatchObject([
+    { id, customName: 'Home', ssid: 'Fibre', subnetCidr: '198.51.100.0/24' },
+  ]);
+});
+
+it('carries names, notes and history over to recognized devices', async () => {
+  const { id } = await findDevice(services, 'lounge-tv');
+
+  await mergeNetworks(services, networkIds);
+
+  expect(await getDeviceDetail(services, id)).toMatchObject({
+    customName: 'TV',
+    note: 'Bought in May',
+    observationCount: 2,
+    ipHistory: [{ ip: '198.51.100.41' }, { ip: TV.ip }],
+  });
+});
+
+it('keeps a review status that was set on the new network', async () => {
+  await trustDevices(services, [(await findDevice(services, 'lounge-tv')).id]);
+
+  await mergeNetworks(services, networkIds);
+
+  expect(await findDevice(services, 'lounge-tv')).toMatchObject({ reviewStatus: 'trusted' });
+});
+
+it('lists this phone once', async () => {
+  const devices = await listDevices(services, await mergeNetworks(services, networkIds));
+
+  expect(devices.filter(({ isThisPhone }) => isThisPhone)).toHaveLength(1);
+});
+
+it('does not count a device of the old subnet as seen in the last scan', async () => {
+  await mergeNetworks(services, networkIds);
+
+  expect(await findDevice(services, 'study-laptop')).toMatchObject({ inLastScan: false });
+});
+
+it('joins later scans on the new subnet and recognizes a device that was away', async () => {
+  const id = await mergeNetworks(services, networkIds);
+
+  const scanId = await recordScanOnNewSubnet(services, [NEW_ROUTER, TV, LAPTOP]);
+
+  expect(await listNetworks(services)).toMatchObject([{ id }]);
+  expect(await listChanges(services, scanId)).toEqual(['ipChanged study-laptop']);
+});
+
+it('joins later scans on the old subnet', async () => {
+  const id = await mergeNetworks(services, networkIds);
+  services.wifi.setWifiInfo(buildWifiInfo());
+
+  await recordScan(services, [ROUTER, TV, LAPTOP]);
+
+  expect(await listNetworks(services)).toMatchObject([{ id, subnetCidr: '192.0.2.0/24' }]);
+  expect(services.notifier.scheduledBatches).toEqual([]);
+});
+
+it('rejects merging a network into itself', async () => {
+  const { networkId } = networkIds;
+
+  await expect(mergeNetworks(services, { networkId, knownNetworkId: networkId })).rejects.toThrow(
+    'must differ',
+  );
+});

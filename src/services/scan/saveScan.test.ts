@@ -1,0 +1,60 @@
+import { mapValues, range } from 'es-toolkit';
+
+import { createDatabase } from '@/db/createDatabase';
+import { updateSettings } from '@/services/settings/settings';
+import { buildHost } from '@dev/fakes/buildHost';
+import { openNodeConnection } from '@dev/node/openNodeConnection';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { recordScan } from '@dev/testing/recordScan';
+
+import { ROUTER, TV, VISITOR } from './testing/hosts';
+import { dumpTables } from './testing/queries';
+
+/** Calls `onStatement` before each statement, which fails if the callback throws. */
+function createInterceptedServices(onStatement: () => void) {
+  const openConnection = async () =>
+    mapValues(await openNodeConnection(':memory:'), (method) => async (...args) => {
+      onStatement();
+      return method(...args);
+    });
+  return { ...createTestServices(), database: createDatabase(openConnection) };
+}
+
+async function countSecondScanStatements(hosts): Promise<number> {
+  const onStatement = jest.fn();
+  const services = createInterceptedServices(onStatement);
+  await recordScan(services, [ROUTER, TV]);
+  onStatement.mockClear();
+  await recordScan(services, hosts);
+  return onStatement.mock.calls.length;
+}
+
+it('runs as many statements for 90 hosts as for 2', async () => {
+  const manyHosts = range(1, 91).map((octet) => buildHost({ ip: `192.0.2.${octet}` }));
+
+  expect(await countSecondScanStatements(manyHosts)).toBe(
+    await countSecondScanStatements([ROUTER, VISITOR]),
+  );
+});
+
+it('leaves the stored data unchanged when any one statement fails', async () => {
+  let statementsBeforeFailure = Infinity;
+  const services = createInterceptedServices(() => {
+    statementsBeforeFailure -= 1;
+    if (statementsBeforeFailure === -1) throw new Error('SQLITE_FULL');
+  });
+  await updateSettings(services, { newDeviceAlerts: false });
+  await recordScan(services, [ROUTER, TV]);
+  const expected = await dumpTables(services);
+
+  let failureCount = 0;
+  for (; ; failureCount += 1) {
+    statementsBeforeFailure = failureCount;
+    const [result] = await Promise.allSettled([recordScan(services, [ROUTER, VISITOR])]);
+    if (result.status === 'fulfilled') break;
+    expect(result.reason.message).toBe('SQLITE_FULL');
+    expect(await dumpTables(services)).toEqual(expected);
+  }
+
+  expect(failureCount).toBeGreaterThan(10);
+});
