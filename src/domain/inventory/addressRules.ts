@@ -1,9 +1,9 @@
 import { DAY_MS } from '@/config/time';
 import type { Device } from '@/types/device';
 
-import type { MatchRule } from './assignMatches';
+import type { HostCandidate, MatchRule } from './assignMatches';
 import { hasConflict, hasChangedIdentity, hasDistinctIdentity, hasNewEvidence } from './conflicts';
-import { type Evidence, extractEvidence, listNonGenericValues } from './evidence';
+import { type Evidence, extractEvidence, listNonGenericValues, listValues } from './evidence';
 import { matchHostnames } from './identityRules';
 
 const WEAK_HOSTNAME_TIMEOUT_MS = DAY_MS;
@@ -53,18 +53,26 @@ export function createIpAndHostnameRule({ lastHolders, observedAt }: AddressCont
   };
 }
 
-/**
- * Follows a device to a new address while its own hostname source is silent. A stale reverse DNS
- * name can only remain on an address that the device has held, so those addresses are excluded.
- */
-export const NEW_LEASE_RULE: MatchRule = {
-  method: 'hostname',
-  listKeys: ({ evidence }) => listNonGenericValues(evidence.reverseDnsHostnames),
-  evaluatePair(host, { device, evidence }) {
-    const isPossiblyStale = device.ipHistory.some(({ ip }) => ip === host.ip);
-    return isPossiblyStale || isContradicted(host.evidence, evidence) ? 'rejected' : 'unconfirmed';
-  },
-};
+/** A reverse DNS name can be stale only on an address that a device with that name has held. */
+function isPossiblyStale(host: HostCandidate, devices: Device[]): boolean {
+  const heldNames = devices
+    .filter((device) => device.ipHistory.some(({ ip }) => ip === host.ip))
+    .flatMap((device) => listValues(extractEvidence(device.clues).reverseDnsHostnames));
+  return host.evidence.reverseDnsHostnames.some(({ value }) => heldNames.includes(value));
+}
+
+/** Follows a device to a new address by reverse DNS while its own hostname source is silent. */
+export function createNewLeaseRule(devices: Device[]): MatchRule {
+  return {
+    method: 'hostname',
+    listKeys: ({ evidence }) => listNonGenericValues(evidence.reverseDnsHostnames),
+    evaluatePair(host, { evidence }) {
+      const isPossible =
+        !isContradicted(host.evidence, evidence) && !isPossiblyStale(host, devices);
+      return isPossible ? 'unconfirmed' : 'rejected';
+    },
+  };
+}
 
 export function createIpRule({ lastHolders, observedAt }: AddressContext): MatchRule {
   return {

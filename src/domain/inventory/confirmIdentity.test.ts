@@ -48,6 +48,25 @@ describe('an unconfirmed match', () => {
 
     expect(device).toMatchObject({ lastKnownName: null, clues: [{ value: 'udn-1' }] });
   });
+
+  it('leaves its clues behind when the record moves to another address', () => {
+    const { inventory } = setUpTrustedDevice({ reverseDnsName: 'den' });
+    inventory.recordScan({ ip: IP_A, hostname: 'iPhone' });
+
+    const [device] = inventory.recordScan({ ip: IP_B, reverseDnsName: 'den' });
+
+    expect(device).toMatchObject({ clues: [{ value: 'den' }], ...UNCONFIRMED });
+  });
+
+  it('does not alternate between two records with one reverse DNS name', () => {
+    const { inventory } = setUpTrustedDevice({ hostname: 'iPhone', reverseDnsName: 'den' });
+    const [{ id }] = inventory.recordScan({ ip: IP_A, hostname: 'nas', reverseDnsName: 'den' });
+    inventory.recordScan({ ip: IP_B, reverseDnsName: 'den' });
+
+    const [device] = inventory.recordScan({ ip: IP_B, reverseDnsName: 'den' });
+
+    expect(device.id).toBe(id);
+  });
 });
 
 describe('confirmIdentity', () => {

@@ -4,8 +4,8 @@ import type { DiscoveredHost } from '@/types/probe';
 import {
   createIpAndHostnameRule,
   createIpRule,
+  createNewLeaseRule,
   findLastHolders,
-  NEW_LEASE_RULE,
 } from './addressRules';
 import { assignMatches, createDeviceCandidate, type DeviceMatch } from './assignMatches';
 import { listConfirmedClues } from './clues';
@@ -30,7 +30,7 @@ export function matchDevices(input: MatchDevicesInput): Map<string, DeviceMatch>
     STABLE_ID_RULE,
     createIpAndHostnameRule(addressContext),
     HOSTNAME_RULE,
-    NEW_LEASE_RULE,
+    createNewLeaseRule(devices),
     createIpRule(addressContext),
   ];
   const hostCandidates = hosts.map(({ ip, responseMethod, clues }) => ({

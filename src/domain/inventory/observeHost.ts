@@ -30,10 +30,11 @@ function removeSharedClues<Item extends Clue>(
   return clues.filter((clue) => !isShared(clue) && !(hasSharedMac && clue.kind === 'vendor'));
 }
 
-/** A confirmed match discards unconfirmed clues, which another host may have reported. */
-function listStoredClues(match: DeviceMatch | undefined): DeviceClue[] {
+/** Unconfirmed clues can be another host's, so a confirmed match or a new address discards them. */
+function listStoredClues(match: DeviceMatch | undefined, ip: string): DeviceClue[] {
   if (!match) return [];
-  return match.isConfirmed ? listConfirmedClues(match.device) : match.device.clues;
+  const { device, isConfirmed } = match;
+  return isConfirmed || device.ip !== ip ? listConfirmedClues(device) : device.clues;
 }
 
 function extendIpHistory(history: AddressInterval[], ip: string, time: number): AddressInterval[] {
@@ -74,7 +75,7 @@ export function observeHost(
   const hostClues = removeSharedClues(host.clues.filter(isValidClue), sharedValues);
   const vendorClue = findVendorClue(hostClues);
   const reportedClues = vendorClue ? [...hostClues, vendorClue] : hostClues;
-  const storedClues = removeSharedClues(listStoredClues(match), sharedValues);
+  const storedClues = removeSharedClues(listStoredClues(match, ip), sharedValues);
   const clues = mergeClues(storedClues, reportedClues, { observedAt, isConfirmed });
 
   const displayed = selectStoredName(clues, storedClues);
