@@ -15,8 +15,10 @@ export const SWEEP_REPEAT_DELAY_MS = 1100;
 /** Linux and Android report a failed ARP resolution about 3.1 s after the first packet. */
 export const ARP_TIMEOUT_MS = 3200;
 export const PING_TIMEOUT_MS = 5000;
-/** For each of the two attempts of a UDP request to a host that is known to be present. */
-export const UDP_REPLY_TIMEOUT_MS = 500;
+
+/** For a UDP request to a present host. Its attempts last no longer than a filtered port's two. */
+export const UDP_ATTEMPT_COUNT = 3;
+export const UDP_REPLY_TIMEOUT_MS = 330;
 
 export const BANNER_READ_LIMITS = { maxBytes: 1024, timeoutMs: 1500 };
 export const PAGE_READ_LIMITS = { maxBytes: 16 * 1024, timeoutMs: 2500 };

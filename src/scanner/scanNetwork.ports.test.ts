@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { SCAN_PORTS } from '@/config/scan';
+import { ARP_TIMEOUT_MS, CONNECT_TIMEOUT_MS, SCAN_PORTS } from '@/config/scan';
 
 import { buildHttpResponse, buildSearchResponse } from './testing/packets';
 import {
@@ -43,6 +43,18 @@ it('reports a port as open when only the retry connects', async () => {
   const { responders } = await runSimulatedScan(new SimulatedLan([host]));
 
   expect(findPort(responders[0], 443).state).toBe('open');
+});
+
+it('finds a known TCP-only host that loses the first connection', async () => {
+  const wakeTimeMs = ARP_TIMEOUT_MS + CONNECT_TIMEOUT_MS / 2;
+  const lan = new SimulatedLan([
+    { ip: HOST_IP, ...FIREWALL_OPTIONS, tcp: { 443: '' }, wakeTimeMs },
+  ]);
+
+  const { responders } = await runSimulatedScan(lan, { knownAddresses: [HOST_IP] });
+
+  expect(listIps(responders)).toEqual([HOST_IP]);
+  expect(listConnections(lan, 443)).toHaveLength(2);
 });
 
 it('reports the banner and HTTP summary of an open port', async () => {

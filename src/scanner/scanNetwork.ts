@@ -51,6 +51,10 @@ async function runStages(
       sendSweepRequests(context, sources, ip);
       await portScanner.scanSilentAddress(ip, await interceptedPorts);
     }
+    // One lost packet must not make a known device that answers only TCP go missing.
+    if (registry.isSilent(ip) && knownTargets.includes(ip)) {
+      await portScanner.scanSilentAddress(ip, await interceptedPorts);
+    }
     if (!registry.hasResponded(ip)) progress.markProbed(ip);
   }
 

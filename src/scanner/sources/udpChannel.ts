@@ -1,4 +1,4 @@
-import { MAX_DATAGRAM_BYTES, UDP_REPLY_TIMEOUT_MS } from '@/config/scan';
+import { MAX_DATAGRAM_BYTES, UDP_ATTEMPT_COUNT, UDP_REPLY_TIMEOUT_MS } from '@/config/scan';
 import type { ScanContext } from '@/scanner/scanContext';
 import type { ResponseMethod } from '@/types/probe';
 import type { Datagram } from '@/types/sockets';
@@ -8,7 +8,7 @@ interface UdpChannel {
   sendPayload(ip: string, payload: Uint8Array): void;
   /** Waits for the answer to a `payload` that is already sent, and sends it again if none comes. */
   repeatUnlessAnswered(ip: string, payload: Uint8Array, isAnswered: () => boolean): Promise<void>;
-  /** Sends `payload` at most twice, until `isAnswered` returns true. */
+  /** Sends `payload` at most `UDP_ATTEMPT_COUNT` times, until `isAnswered` returns true. */
   requestAnswer(ip: string, payload: Uint8Array, isAnswered: () => boolean): Promise<void>;
   close(): Promise<void>;
 }
@@ -42,9 +42,10 @@ export async function openUdpChannel(
     },
     async repeatUnlessAnswered(ip, payload, isAnswered) {
       await waiter.waitUntil(isAnswered, UDP_REPLY_TIMEOUT_MS);
-      if (isAnswered()) return;
-      channel.sendPayload(ip, payload);
-      await waiter.waitUntil(isAnswered, UDP_REPLY_TIMEOUT_MS);
+      for (let attempt = 1; attempt < UDP_ATTEMPT_COUNT && !isAnswered(); attempt += 1) {
+        channel.sendPayload(ip, payload);
+        await waiter.waitUntil(isAnswered, UDP_REPLY_TIMEOUT_MS);
+      }
     },
     async requestAnswer(ip, payload, isAnswered) {
       if (isAnswered()) return;
