@@ -15,14 +15,15 @@ export function selectScanEvents(sql: SqlExecutor, scanId: string): Promise<Date
   return sql.queryRows(`${SELECT_EVENTS} WHERE scans.id = ? ORDER BY event_key`, [scanId]);
 }
 
-/** Returns up to `limit` events, those of the newest scan first. */
+/** Returns up to `limit` events of undeleted devices, those of the newest scan first. */
 export function selectLatestEvents(
   sql: SqlExecutor,
   networkId: string,
   limit: number,
 ): Promise<DatedChangeEvent[]> {
   return sql.queryRows(
-    `${SELECT_EVENTS} WHERE network_id = ? ORDER BY scan_key DESC, event_key LIMIT ?`,
+    `${SELECT_EVENTS} WHERE network_id = ? AND deleted = 0
+     ORDER BY scan_key DESC, event_key LIMIT ?`,
     [networkId, limit],
   );
 }

@@ -17,12 +17,14 @@ const SELECT_DEVICES = `
     attributes
   FROM devices`;
 
-function parseDevice({ primaryId, deleted, attributes, ...columns }: DeviceRow): Device {
+function parseDevice(row: DeviceRow): Device {
   return {
-    ...(JSON.parse(attributes) as DeviceAttributes),
-    ...columns,
-    mergedIntoDeviceId: primaryId === columns.id ? null : primaryId,
-    deleted: Boolean(deleted),
+    id: row.id,
+    networkId: row.networkId,
+    mergedIntoDeviceId: row.primaryId === row.id ? null : row.primaryId,
+    deleted: Boolean(row.deleted),
+    firstSeen: row.firstSeen,
+    ...(JSON.parse(row.attributes) as DeviceAttributes),
   };
 }
 
@@ -45,6 +47,18 @@ export async function selectNetworkDevices(sql: SqlExecutor, networkId: string):
     [networkId],
   );
   return rows.map(parseDevice);
+}
+
+/** Returns the distinct latest addresses of the network's undeleted records. */
+export async function selectDeviceAddresses(
+  sql: SqlExecutor,
+  networkId: string,
+): Promise<string[]> {
+  const rows = await sql.queryRows<{ ip: string }>(
+    "SELECT DISTINCT attributes ->> 'ip' AS ip FROM devices WHERE network_id = ? AND deleted = 0",
+    [networkId],
+  );
+  return rows.map(({ ip }) => ip);
 }
 
 /** Returns the records of `deviceIds` and every record merged with them, deleted ones included. */

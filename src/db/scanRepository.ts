@@ -51,6 +51,16 @@ export async function selectScanPage(
   return createPage(scans, offset);
 }
 
+export async function selectLatestScan(
+  sql: SqlExecutor,
+  networkId: string,
+): Promise<ScanSummary | null> {
+  const [scan] = await queryScans(sql, 'WHERE network_id = ? ORDER BY scan_key DESC LIMIT 1', [
+    networkId,
+  ]);
+  return scan ?? null;
+}
+
 export async function selectPreviousCompletedScan(
   sql: SqlExecutor,
   scan: Scan,

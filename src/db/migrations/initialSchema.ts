@@ -84,7 +84,7 @@ export const INITIAL_SCHEMA = `
   -- Events are stored per record, so that unmerging loses nothing. A merged device was added
   -- only with its earliest record, and is missing only if none of its records responded.
   CREATE VIEW visible_change_events AS
-    SELECT event.*, device.primary_id
+    SELECT event.*, device.primary_id, device.deleted
     FROM change_events AS event
     JOIN devices AS device USING (device_key)
     WHERE CASE event.kind

@@ -19,7 +19,6 @@ export function summarizeDevice({ device, records }: DeviceGroup, network: Netwo
   const identityUnconfirmed = device.unconfirmedSince !== null;
   const latestRecords = records.filter((record) => record.lastSeen === lastSeen);
   return {
-    ...applyCustomType(device),
     id: device.id,
     networkId: device.networkId,
     firstSeen,
@@ -38,5 +37,6 @@ export function summarizeDevice({ device, records }: DeviceGroup, network: Netwo
     isNew: !isThisPhone && firstSeen === network.lastSeen && isAfterFirstScan(network, firstSeen),
     inLastScan: device.inLastCompletedScan,
     deleted: device.deleted,
+    ...applyCustomType(device),
   };
 }

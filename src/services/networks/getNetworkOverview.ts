@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit';
 
 import { selectLatestEvents } from '@/db/changeEventRepository';
 import { requireNetwork } from '@/db/networkRepository';
-import { selectScanPage } from '@/db/scanRepository';
+import { selectLatestScan } from '@/db/scanRepository';
 import { loadDeviceLookup } from '@/services/devices/loadDeviceLookup';
 import type { SqlExecutor } from '@/types/database';
 import type { Network } from '@/types/network';
@@ -18,12 +18,9 @@ const MAX_SEARCHED_EVENTS = 200;
 
 async function listRecentChanges(sql: SqlExecutor, network: Network): Promise<RecentChange[]> {
   const events = await selectLatestEvents(sql, network.id, MAX_SEARCHED_EVENTS);
-  const newestEvents = uniqBy(events, ({ deviceId }) => deviceId);
+  const newestEvents = uniqBy(events, ({ deviceId }) => deviceId).slice(0, MAX_RECENT_CHANGES);
   const getDevice = await loadDeviceLookup(sql, network, newestEvents);
-  return newestEvents
-    .map((event) => ({ ...event, device: getDevice(event.deviceId) }))
-    .filter(({ device }) => !device.deleted)
-    .slice(0, MAX_RECENT_CHANGES);
+  return newestEvents.map((event) => ({ ...event, device: getDevice(event.deviceId) }));
 }
 
 export function getNetworkOverview(
@@ -32,10 +29,9 @@ export function getNetworkOverview(
 ): Promise<NetworkOverview> {
   return database.withConnection(async (sql) => {
     const network = await requireNetwork(sql, networkId);
-    const scanPage = await selectScanPage(sql, { networkId, offset: 0 });
     return {
       network: await summarizeNetwork(sql, network),
-      lastScan: scanPage.items[0] ?? null,
+      lastScan: await selectLatestScan(sql, networkId),
       recentChanges: await listRecentChanges(sql, network),
     };
   });

@@ -1,6 +1,4 @@
-import { uniq } from 'es-toolkit';
-
-import { selectNetworkDevices } from '@/db/deviceRepository';
+import { selectDeviceAddresses } from '@/db/deviceRepository';
 import { findMatchingNetwork } from '@/services/networks/findMatchingNetwork';
 import type { SqlExecutor } from '@/types/database';
 import type { ProbeProgress, ProbeResult } from '@/types/probe';
@@ -30,8 +28,7 @@ interface ProbeOptions {
 
 async function listKnownAddresses(sql: SqlExecutor, wifi: WifiInfo): Promise<string[]> {
   const match = await findMatchingNetwork(sql, wifi, []);
-  const devices = match ? await selectNetworkDevices(sql, match.network.id) : [];
-  return uniq(devices.map(({ ip }) => ip));
+  return match ? selectDeviceAddresses(sql, match.network.id) : [];
 }
 
 /** Runs the probe once, and aborts it when the network changes or a manual scan is suspended. */
