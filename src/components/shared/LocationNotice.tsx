@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  useGetLocationAccessQuery,
+  useOpenSystemSettingsMutation,
+  useRequestLocationMutation,
+} from '@/store/api/permissionsApi';
+
+import { Notice } from './Notice';
+
+/** Offers the step that grants location access. Renders nothing if access is already granted. */
+export function LocationNotice({ title }: { title: string }) {
+  const { t } = useTranslation();
+  const { data: access } = useGetLocationAccessQuery();
+  const [requestLocation] = useRequestLocationMutation();
+  const [openSystemSettings] = useOpenSystemSettingsMutation();
+  if (!access || (access.status === 'granted' && access.isEnabled)) return null;
+
+  const button =
+    access.status === 'denied'
+      ? { label: t('location.allow'), onPress: requestLocation }
+      : { label: t('common.openSettings'), onPress: openSystemSettings };
+
+  return (
+    <Notice
+      tone="info"
+      icon="map-marker-off-outline"
+      title={title}
+      message={t(access.status === 'granted' ? 'location.disabled' : 'location.denied')}
+      buttons={[{ ...button, variant: 'outlined' }]}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import { compact } from 'es-toolkit';
+
+/** Joins the parts of a secondary line and skips the falsy ones. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return compact(parts).join(' · ');
+}
