@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { Footnote } from '@/components/shared/Footnote';
+import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
+import { Section } from '@/components/shared/Section';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { joinDetails } from '@/i18n/joinDetails';
+import { formatServiceGuess } from '@/i18n/portText';
+import type { PortProbeResult } from '@/types/probe';
+
+/** The open ports, and on demand the results of the other ports. */
+export function PortsSection({ ports }: { ports: PortProbeResult[] }) {
+  const { t } = useTranslation();
+  const allPorts = useDisclosure();
+  const visiblePorts = ports.filter(({ state }) => allPorts.isOpen || state === 'open');
+  const checkedCount = ports.filter(({ state }) => state !== 'inconclusive').length;
+
+  const action = allPorts.isOpen
+    ? { label: t('ports.showOpen'), onPress: allPorts.close }
+    : { label: t('ports.showAll', { count: ports.length }), onPress: allPorts.open };
+  const emptyRow =
+    checkedCount > 0 ? (
+      <Row title={t('ports.none')} details={[t('ports.noneDetail', { count: checkedCount })]} />
+    ) : (
+      <Row title={t('ports.notChecked')} details={[t('ports.notCheckedDetail')]} />
+    );
+
+  return (
+    <Section
+      title={t(allPorts.isOpen ? 'ports.allTitle' : 'ports.title')}
+      action={checkedCount > 0 ? action : undefined}
+    >
+      <RowGroup>
+        {visiblePorts.length === 0 && emptyRow}
+        {visiblePorts.map(({ port, state, banner }) => (
+          <Row
+            key={port}
+            title={joinDetails(String(port), formatServiceGuess(port))}
+            details={[t(`ports.state.${state}`), banner]}
+          />
+        ))}
+      </RowGroup>
+      {visiblePorts.length > 0 && <Footnote text={t('ports.footnote')} />}
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { DeviceEditScreen } from '@/screens/device/DeviceEditScreen';
+import { NetworkRenameScreen } from '@/screens/networks/NetworkRenameScreen';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { ScanProgressScreen } from '@/screens/scan/ScanProgressScreen';
+import { useNavigationTheme } from '@/theme/ThemeProvider';
+
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParams } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator({ isOnboardingComplete }: { isOnboardingComplete: boolean }) {
+  const theme = useNavigationTheme();
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isOnboardingComplete ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {/* Not native modals: those would cover the dialogs and sheets of Paper's portal. */}
+            <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+              <Stack.Screen name="ScanProgress" component={ScanProgressScreen} />
+              <Stack.Screen name="DeviceEdit" component={DeviceEditScreen} />
+              <Stack.Screen name="NetworkRename" component={NetworkRenameScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
