@@ -1,0 +1,51 @@
+import type { Services } from '@/types/services';
+import type { FakeServices } from '@dev/fakes/createFakeServices';
+import { loadSampleHistory } from '@dev/sample/loadSampleHistory';
+import { clearCameraName, joinVisitor, movePrinter, removeTablet } from '@dev/sample/sampleChanges';
+import { SAMPLE_HOSTS, SAMPLE_WIFI } from '@dev/sample/sampleHome';
+import { OFFICE_HOSTS, OFFICE_WIFI } from '@dev/sample/sampleOffice';
+
+import type { PanelAction, PanelSection } from './types';
+
+export function createNetworkSection(
+  services: Services,
+  { scanProbe, wifi }: FakeServices,
+): PanelSection {
+  function createHostAction(label: string, changeHosts: typeof joinVisitor): PanelAction {
+    return {
+      label,
+      run: () => {
+        scanProbe.hosts = changeHosts(scanProbe.hosts);
+        return `${scanProbe.hosts.length} hosts will respond to the next scan.`;
+      },
+    };
+  }
+
+  function joinNetwork(wifiInfo: typeof SAMPLE_WIFI, hosts: typeof SAMPLE_HOSTS): string {
+    scanProbe.hosts = hosts;
+    wifi.setWifiInfo(wifiInfo);
+    return `Joined ${wifiInfo.ssid}.`;
+  }
+
+  function dropWifi(): string {
+    wifi.setWifiInfo(null);
+    return 'Wi-Fi is off.';
+  }
+
+  return {
+    title: 'Network',
+    actions: [
+      createHostAction('Join a device', joinVisitor),
+      createHostAction('Move the printer', movePrinter),
+      createHostAction('Remove the tablet', removeTablet),
+      createHostAction('Clear the camera’s name', clearCameraName),
+      { label: 'Drop Wi-Fi', run: dropWifi },
+      { label: 'Join the home', run: () => joinNetwork(SAMPLE_WIFI, SAMPLE_HOSTS) },
+      { label: 'Join the office', run: () => joinNetwork(OFFICE_WIFI, OFFICE_HOSTS) },
+      {
+        label: 'Load a month of history',
+        run: async () => `Saved ${await loadSampleHistory(services)} scans.`,
+      },
+    ],
+  };
+}
