@@ -10,7 +10,7 @@ const LAYERS = [
   ['components', 'hooks'],
   ['store'],
   ['services'],
-  ['scanner', 'db', 'platform'],
+  ['scanner', 'db', 'api', 'platform'],
   ['domain'],
   ['types'],
 ];
@@ -29,7 +29,7 @@ const UI_IMPORTS = {
   message: 'This layer runs in Node too, so it imports neither React nor Expo.',
 };
 
-const HEADLESS_DIRECTORIES = ['services', 'scanner', 'db', 'domain', 'types'];
+const HEADLESS_DIRECTORIES = ['services', 'scanner', 'db', 'api', 'domain', 'types'];
 
 function restrictImports(directory, layerIndex) {
   const patterns = [...ENTRY_ONLY_IMPORTS];

@@ -3,12 +3,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 
+import { createApiClient } from '@/api/createApiClient';
 import { App } from '@/App';
 import { createDatabase } from '@/db/createDatabase';
 import { openExpoConnection } from '@/platform/openExpoConnection';
 import { systemService } from '@/platform/systemService';
 
+import { BrowserFiles } from './browser/BrowserFiles';
+import { createDevPlan } from './createDevPlan';
+import { createPreviewTools } from './createPreviewTools';
 import { createFakeServices } from './fakes/createFakeServices';
+import { getDevApiUrl } from './getDevApiUrl';
+import { createMonitoringSection } from './panel/createMonitoringSection';
 import { createNetworkSection } from './panel/createNetworkSection';
 import { createPhoneSection } from './panel/createPhoneSection';
 import { DevLayout } from './panel/DevLayout';
@@ -24,14 +30,28 @@ fakes.system.copyText = systemService.copyText;
 // The sample router's address belongs to no real host, so the preview must not request it.
 fakes.system.openUrl = async (url) => window.alert(`A phone opens ${url}`);
 
+const apiClient = createApiClient(getDevApiUrl(window.location.hostname));
+const plan = createDevPlan(apiClient, fakes.clock);
+const tools = createPreviewTools(apiClient, fakes);
+
 const services = {
   ...fakes,
+  ...plan.services,
+  ...tools.services,
   createId: randomUUID,
   database: createDatabase(openExpoConnection),
   settingsStorage: AsyncStorage,
+  entitlementStorage: AsyncStorage,
+  files: new BrowserFiles(),
 };
 
-const sections = [createNetworkSection(services, fakes), createPhoneSection(fakes)];
+const sections = [
+  createNetworkSection(services, fakes),
+  createPhoneSection(fakes),
+  createMonitoringSection(services, fakes),
+  tools.section,
+  plan.section,
+];
 
 function BrowserRoot() {
   return (

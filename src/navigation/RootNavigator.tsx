@@ -4,7 +4,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DeviceEditScreen } from '@/screens/device/DeviceEditScreen';
 import { NetworkRenameScreen } from '@/screens/networks/NetworkRenameScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { PlanScreen } from '@/screens/plan/PlanScreen';
+import { TermsScreen } from '@/screens/plan/TermsScreen';
 import { ScanProgressScreen } from '@/screens/scan/ScanProgressScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { useNavigationTheme } from '@/theme/ThemeProvider';
 
 import { TabNavigator } from './TabNavigator';
@@ -26,7 +29,10 @@ export function RootNavigator({ isOnboardingComplete }: { isOnboardingComplete: 
               <Stack.Screen name="ScanProgress" component={ScanProgressScreen} />
               <Stack.Screen name="DeviceEdit" component={DeviceEditScreen} />
               <Stack.Screen name="NetworkRename" component={NetworkRenameScreen} />
+              <Stack.Screen name="Plan" component={PlanScreen} />
             </Stack.Group>
+            <Stack.Screen name="Terms" component={TermsScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

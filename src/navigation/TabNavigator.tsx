@@ -17,6 +17,7 @@ const TAB_BAR_HEIGHT = 56;
 const TABS = [
   { firstScreen: 'Home', icon: 'home' },
   { firstScreen: 'Devices', icon: 'devices' },
+  { firstScreen: 'Tools', icon: 'speedometer' },
   { firstScreen: 'History', icon: 'history' },
   { firstScreen: 'Settings', icon: 'cog' },
 ] as const;

@@ -15,6 +15,7 @@ import type { DeviceFilter } from '@/domain/search/filterDevices';
 export type TabStackParams = {
   Home: undefined;
   Devices: { networkId?: string; filter?: DeviceFilter } | undefined;
+  Tools: undefined;
   History: undefined;
   Settings: undefined;
   ScanResult: { scanId: string };
@@ -26,10 +27,20 @@ export type TabStackParams = {
   Observation: { deviceId: string; scanId: string };
   Networks: undefined;
   RouterGuidance: { deviceId: string } | undefined;
+  SecurityChecks: { scanId: string };
+  Reports: { scanId: string } | undefined;
+  WifiDetails: undefined;
+  Channels: undefined;
+  SpeedTest: undefined;
+  StabilityTest: undefined;
+  ToolResult: { resultId: string };
+  Monitoring: undefined;
+  Storage: undefined;
+  Credits: undefined;
 };
 
 export type TabParams = Record<
-  'HomeTab' | 'DevicesTab' | 'HistoryTab' | 'SettingsTab',
+  'HomeTab' | 'DevicesTab' | 'ToolsTab' | 'HistoryTab' | 'SettingsTab',
   NavigatorScreenParams<TabStackParams> | undefined
 >;
 
@@ -40,6 +51,9 @@ export type RootStackParams = {
   ScanProgress: undefined;
   DeviceEdit: { deviceId: string; initialField?: 'customName' | 'note' };
   NetworkRename: { networkId: string; customName: string; automaticName: string };
+  Plan: undefined;
+  Terms: undefined;
+  Privacy: undefined;
 };
 
 export type AppNavigation = CompositeNavigationProp<

@@ -1,5 +1,10 @@
+import type { AttestationService, BillingService, VerificationApi } from './billing';
 import type { Database } from './database';
+import type { FileService } from './files';
+import type { BackgroundScheduler } from './monitoring';
 import type { ScanProbe } from './probe';
+import type { IcmpClient } from './sockets';
+import type { SpeedApi } from './speedApi';
 import type { ConnectionType, NearbyNetwork, WifiInfo } from './wifi';
 
 export type Unsubscribe = () => void;
@@ -80,10 +85,18 @@ export interface Services {
   createId(): string;
   database: Database;
   settingsStorage: KeyValueStorage;
+  entitlementStorage: KeyValueStorage;
+  files: FileService;
   scanProbe: ScanProbe;
+  icmp: IcmpClient;
   wifi: WifiService;
   permissions: PermissionService;
   notifier: Notifier;
+  backgroundScheduler: BackgroundScheduler;
   lifecycle: AppLifecycle;
   system: SystemService;
+  billing: BillingService;
+  attestation: AttestationService;
+  verificationApi: VerificationApi;
+  speedApi: SpeedApi;
 }

@@ -20,7 +20,12 @@ export function DeviceFacts({ device }: { device: DeviceDetail }) {
         <CopyRow key={ip} value={ip} label={t('detail.ipAddress')} />
       ))}
       <MacAddressRow macAddress={device.macAddress} />
-      {model !== null && <Row title={model} details={[joinDetails(t('detail.model'), maker && t('detail.madeBy', { maker }))]} />}
+      {model !== null && (
+        <Row
+          title={model}
+          details={[joinDetails(t('detail.model'), maker && t('detail.madeBy', { maker }))]}
+        />
+      )}
       {model === null && maker !== null && <Row title={maker} details={[t('detail.maker')]} />}
       {!device.identityUnconfirmed && (
         <Row

@@ -51,6 +51,7 @@ export const INITIAL_SCHEMA = `
     checks_inconclusive INTEGER NOT NULL
   );
   CREATE INDEX scans_by_network ON scans (network_id);
+  CREATE INDEX scans_by_time ON scans (started_at);
   CREATE INDEX running_scans ON scans (status) WHERE status = 'running';
 
   CREATE TABLE observations (
@@ -80,6 +81,19 @@ export const INITIAL_SCHEMA = `
   );
   CREATE INDEX change_events_by_scan ON change_events (scan_key);
   CREATE INDEX change_events_by_device ON change_events (device_key);
+
+  CREATE TABLE tool_results (
+    id TEXT NOT NULL PRIMARY KEY,
+    -- Null on mobile data, and on a Wi-Fi that has no saved network.
+    network_id TEXT REFERENCES networks ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    measured_at INTEGER NOT NULL,
+    connection_type TEXT NOT NULL,
+    payload TEXT NOT NULL
+  );
+  CREATE INDEX tool_results_by_network ON tool_results (network_id);
+  CREATE INDEX tool_results_by_time ON tool_results (measured_at);
+  CREATE INDEX tool_results_by_kind ON tool_results (kind, measured_at);
 
   -- Events are stored per record, so that unmerging loses nothing. A merged device was added
   -- only with its earliest record, and is missing only if none of its records responded.

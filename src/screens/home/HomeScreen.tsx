@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { LastScanSection } from '@/components/home/LastScanSection';
 import { NetworkHero } from '@/components/home/NetworkHero';
 import { RecentChangesSection } from '@/components/home/RecentChangesSection';
+import { PlanBadge } from '@/components/plan/PlanBadge';
+import { PlanNotice } from '@/components/plan/PlanNotice';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { LocationNotice } from '@/components/shared/LocationNotice';
 import { QueryView } from '@/components/shared/QueryView';
@@ -41,10 +43,11 @@ export function HomeScreen() {
   const customName = overviewQuery.data?.network.customName ?? null;
 
   return (
-    <Screen title={t('common.appName')} navigationIcon="none">
+    <Screen title={t('common.appName')} navigationIcon="none" accessory={<PlanBadge />}>
       <QueryView query={wifiQuery}>
         {(wifi) => (
           <ScrollContent hero={<NetworkHero wifi={wifi} customName={customName} />}>
+            <PlanNotice />
             <QueryView query={overviewQuery}>
               {(overview) => <Overview overview={overview} hasWifi={wifi !== null} />}
             </QueryView>

@@ -10,7 +10,7 @@ export interface QueryError {
 }
 
 /** One edit can change names, counts and badges anywhere, so all saved scan data shares a tag. */
-export const TAG_TYPES = ['Inventory', 'Wifi', 'Permissions', 'Settings'] as const;
+export const TAG_TYPES = ['Inventory', 'Wifi', 'Permissions', 'Settings', 'Entitlement'] as const;
 
 /**
  * Invalidation waits until no endpoint is pending. An operation that lasts seconds, such as a

@@ -9,14 +9,21 @@ import history from './history.json';
 import home from './home.json';
 import inventory from './inventory.json';
 import location from './location.json';
+import monitoring from './monitoring.json';
 import network from './network.json';
 import notification from './notification.json';
 import observation from './observation.json';
 import onboarding from './onboarding.json';
+import plan from './plan.json';
 import ports from './ports.json';
+import privacy from './privacy.json';
+import reports from './reports.json';
 import scan from './scan.json';
+import security from './security.json';
 import settings from './settings.json';
+import storage from './storage.json';
 import time from './time.json';
+import tools from './tools.json';
 
 export const en = {
   changes,
@@ -30,12 +37,19 @@ export const en = {
   home,
   inventory,
   location,
+  monitoring,
   network,
   notification,
   observation,
   onboarding,
+  plan,
   ports,
+  privacy,
+  reports,
   scan,
+  security,
   settings,
+  storage,
   time,
+  tools,
 };

@@ -1,0 +1,6 @@
+import type { SpeedApi } from '@/types/speedApi';
+
+/** SCAFFOLD */
+export class FakeSpeedApi implements SpeedApi {
+  serverName = '';
+}

@@ -1,0 +1,2 @@
+/** Increase it with every change to a rule's condition, outcome or weight. */
+export const RULES_VERSION = 1;

@@ -1,0 +1,4 @@
+import type { FileService } from '@/types/files';
+
+/** SCAFFOLD */
+export const fileService = {} as FileService;

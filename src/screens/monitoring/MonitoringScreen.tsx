@@ -1,0 +1,6 @@
+import { Screen } from '@/components/shared/Screen';
+
+/** SCAFFOLD */
+export function MonitoringScreen() {
+  return <Screen title="Monitoring">{null}</Screen>;
+}

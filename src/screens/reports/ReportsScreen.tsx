@@ -1,0 +1,6 @@
+import { Screen } from '@/components/shared/Screen';
+
+/** SCAFFOLD */
+export function ReportsScreen() {
+  return <Screen title="Reports">{null}</Screen>;
+}

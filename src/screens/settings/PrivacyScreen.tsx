@@ -1,0 +1,6 @@
+import { Screen } from '@/components/shared/Screen';
+
+/** SCAFFOLD */
+export function PrivacyScreen() {
+  return <Screen title="Privacy">{null}</Screen>;
+}

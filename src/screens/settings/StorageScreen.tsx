@@ -1,0 +1,6 @@
+import { Screen } from '@/components/shared/Screen';
+
+/** SCAFFOLD */
+export function StorageScreen() {
+  return <Screen title="Storage">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '@/components/shared/Screen';
+
+/** SCAFFOLD */
+export function ToolsScreen() {
+  return <Screen title="Tools">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '@/components/shared/Screen';
+
+/** SCAFFOLD */
+export function WifiDetailsScreen() {
+  return <Screen title="WifiDetails">{null}</Screen>;
+}

@@ -1,0 +1,4 @@
+export interface BackgroundScheduler {
+  /** SCAFFOLD */
+  unregisterTask(): Promise<void>;
+}

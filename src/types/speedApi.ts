@@ -1,0 +1,4 @@
+export interface SpeedApi {
+  /** SCAFFOLD */
+  serverName: string;
+}
