@@ -44,7 +44,10 @@ export interface Scan {
 
 export type ScanOutcome =
   | { kind: 'saved'; scanId: string; status: ScanStatus }
-  | { kind: 'notStarted'; reason: 'noWifi' | 'scanInProgress' | 'localNetworkDenied' };
+  | {
+      kind: 'notStarted';
+      reason: 'noWifi' | 'scanInProgress' | 'localNetworkDenied' | 'accessLocked';
+    };
 
 /** One device in one scan; `scanId` and `deviceId` are its key. */
 export interface Observation {
