@@ -4,8 +4,12 @@ import type { SqlConnection } from '@/types/database';
 
 const DATABASE_NAME = 'netroster.db';
 
-export async function openExpoConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+/** Without arguments, opens the app's own database. */
+export async function openExpoConnection(
+  fileName = DATABASE_NAME,
+  directory?: string,
+): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(fileName, {}, directory);
   return {
     executeScript: (sql) => database.execAsync(sql),
     runStatement: async (sql, parameters = []) => {

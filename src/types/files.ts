@@ -1,3 +1,5 @@
+import type { SqlConnection } from './database';
+
 export type ExportFormat = 'pdf' | 'csv' | 'backup';
 
 export interface StoredFile {
@@ -16,8 +18,12 @@ export interface FileService {
   writePdf(path: string, html: string): Promise<void>;
   /** Opens the share sheet. Resolves when it closes, also when the user cancels. */
   shareFile(path: string, format: ExportFormat): Promise<void>;
-  /** Opens the document picker and returns a private copy, or null when the user cancels. */
+  /** Opens the document picker. Returns a copy in the export directory, or null on cancel. */
   pickFile(): Promise<StoredFile | null>;
+  /** Returns fewer than `byteCount` bytes if the file is shorter. */
+  readLeadingBytes(path: string, byteCount: number): Promise<Uint8Array>;
+  /** Opens a separate SQLite connection to `path`, without pragmas or migrations. */
+  openDatabaseFile(path: string): Promise<SqlConnection>;
   /** Does nothing if `path` does not exist. */
   deleteFile(path: string): Promise<void>;
 }
