@@ -18,7 +18,7 @@ import { findSharedValues } from './sharedValues';
 
 const MIN_EVIDENCE_DEVICES = 2;
 
-interface NetworkCandidate {
+export interface NetworkCandidate {
   network: Network;
   devices: Device[];
 }
@@ -34,11 +34,26 @@ function areCompatible(left: string | null, right: string | null): boolean {
   return left === null || right === null || left === right;
 }
 
-/** Returns the identifiers and non-generic hostnames of each device that has any. */
+export function hasEqualAddressing(network: Network, wifi: WifiInfo): boolean {
+  return (
+    network.subnetCidr === getSubnetCidr(wifi) && areCompatible(network.gatewayIp, wifi.gatewayIp)
+  );
+}
+
+export function isKnownBssid(network: Network, { bssid }: WifiInfo): boolean {
+  return bssid !== null && network.knownBssids.includes(bssid);
+}
+
+/** Returns the identifiers and non-generic hostnames in `clues`. */
+export function listIdentityValues(clues: Clue[], sharedValues?: ReadonlySet<string>): string[] {
+  const evidence = extractEvidence(clues, sharedValues);
+  return [...listIdentifierValues(evidence), ...listNonGenericValues(listHostnames(evidence))];
+}
+
+/** Returns the identity values of each device that has any. */
 function buildEvidenceSet(clueLists: Clue[][], sharedValues: ReadonlySet<string>): string[][] {
   return clueLists
-    .map((clues) => extractEvidence(clues, sharedValues))
-    .map((side) => [...listIdentifierValues(side), ...listNonGenericValues(listHostnames(side))])
+    .map((clues) => listIdentityValues(clues, sharedValues))
     .filter((values) => values.length > 0);
 }
 
@@ -71,7 +86,7 @@ function compareCandidate({ network, devices }: NetworkCandidate, input: MatchNe
   const deviceSet = buildDeviceSet(devices);
   return {
     network,
-    hasKnownBssid: wifi.bssid !== null && network.knownBssids.includes(wifi.bssid),
+    hasKnownBssid: isKnownBssid(network, wifi),
     hasEqualGateway: commonGatewayValues.length > 0,
     commonCount: Math.min(countDevicesIn(hostSet, deviceSet), countDevicesIn(deviceSet, hostSet)),
     smallerSetSize: Math.min(hostSet.length, deviceSet.length),
@@ -81,11 +96,7 @@ function compareCandidate({ network, devices }: NetworkCandidate, input: MatchNe
 /** Returns the known network that a scan belongs to, or null for a new network. */
 export function matchNetwork(input: MatchNetworkInput): Network | null {
   const { wifi } = input;
-  const candidates = input.candidates.filter(
-    ({ network }) =>
-      network.subnetCidr === getSubnetCidr(wifi) &&
-      areCompatible(network.gatewayIp, wifi.gatewayIp),
-  );
+  const candidates = input.candidates.filter(({ network }) => hasEqualAddressing(network, wifi));
   const comparisons = orderBy(candidates, [({ network }) => network.lastSeen], ['desc']).map(
     (candidate) => compareCandidate(candidate, input),
   );

@@ -2,10 +2,11 @@ import { uniqBy } from 'es-toolkit';
 
 import { selectNetworkDevices } from '@/db/deviceRepository';
 import { selectNetworks, selectSubnetAliases } from '@/db/networkRepository';
-import { matchNetwork } from '@/domain/inventory/matchNetwork';
-import { getSubnetCidr } from '@/domain/network/ipAddress';
+import { requireFound } from '@/db/requireFound';
+import { hasEqualAddressing, matchNetwork } from '@/domain/inventory/matchNetwork';
 import type { SqlExecutor } from '@/types/database';
 import type { Device } from '@/types/device';
+import type { ConfirmedWifi } from '@/types/monitoring';
 import type { Network } from '@/types/network';
 import type { DiscoveredHost } from '@/types/probe';
 import type { WifiInfo } from '@/types/wifi';
@@ -16,29 +17,34 @@ export interface NetworkInventory {
   devices: Device[];
 }
 
-/** A network that has `subnetCidr` as an alias is returned with the alias's subnet and gateway. */
-async function listNetworksOnSubnet(sql: SqlExecutor, subnetCidr: string): Promise<Network[]> {
+/** A network that matches `wifi` by an alias is returned with the alias's subnet and gateway. */
+export async function listNetworksOnSubnet(sql: SqlExecutor, wifi: WifiInfo): Promise<Network[]> {
   const networks = await selectNetworks(sql);
   const aliases = await selectSubnetAliases(sql);
   const aliasedNetworks = networks.flatMap((network) =>
     aliases.filter(({ id }) => id === network.id).map((alias) => ({ ...network, ...alias })),
   );
   return uniqBy(
-    [...networks, ...aliasedNetworks].filter((network) => network.subnetCidr === subnetCidr),
+    [...networks, ...aliasedNetworks].filter((network) => hasEqualAddressing(network, wifi)),
     ({ id, gatewayIp }) => `${id} ${gatewayIp}`,
   );
 }
 
 export async function findMatchingNetwork(
   sql: SqlExecutor,
-  wifi: WifiInfo,
+  wifi: WifiInfo | ConfirmedWifi,
   hosts: DiscoveredHost[],
 ): Promise<NetworkInventory | null> {
   const candidates: NetworkInventory[] = [];
-  for (const network of await listNetworksOnSubnet(sql, getSubnetCidr(wifi))) {
+  for (const network of await listNetworksOnSubnet(sql, wifi)) {
     // Without hosts, there is nothing to compare devices with.
     const devices = hosts.length > 0 ? await selectNetworkDevices(sql, network.id) : [];
     candidates.push({ network, devices });
+  }
+
+  if ('networkId' in wifi) {
+    const confirmed = candidates.find(({ network }) => network.id === wifi.networkId);
+    return requireFound(confirmed, `networkId ${wifi.networkId}`);
   }
 
   // A partial scan with too little evidence can create a duplicate of a known network.

@@ -1,4 +1,6 @@
 import { markScansInterrupted } from '@/db/scanRepository';
+import { type AccessServices, hasAccess } from '@/services/entitlement/access';
+import type { ConfirmedWifi } from '@/types/monitoring';
 import type { ProbeProgress } from '@/types/probe';
 import type { ScanOutcome, ScanTrigger } from '@/types/scan';
 import type { Services } from '@/types/services';
@@ -9,10 +11,13 @@ import { type ProbeReport, ProbeRun, type ProbeServices } from './ProbeRun';
 import { saveScan } from './saveScan';
 
 export type ScanServices = ProbeServices &
+  AccessServices &
   Pick<Services, 'createId' | 'database' | 'notifier' | 'permissions' | 'settingsStorage'>;
 
 export interface ScanOptions {
   trigger: ScanTrigger;
+  /** Replaces network matching: the scan is saved to `confirmedWifi.networkId`. */
+  confirmedWifi?: ConfirmedWifi;
   /** Cancels the scan, which keeps its partial results. */
   signal?: AbortSignal;
   onProgress?: (progress: ProbeProgress) => void;
@@ -21,6 +26,7 @@ export interface ScanOptions {
 /** One scan, from its preconditions to its notification. It starts on construction. */
 export class ScanSession implements ActiveScan {
   readonly scanId: string;
+  readonly trigger: ScanTrigger;
   readonly outcome: Promise<ScanOutcome>;
   private readonly abortController = new AbortController();
   private probeRun: ProbeRun | null = null;
@@ -30,6 +36,7 @@ export class ScanSession implements ActiveScan {
     private readonly options: ScanOptions,
   ) {
     this.scanId = services.createId();
+    this.trigger = options.trigger;
     this.outcome = this.run();
   }
 
@@ -45,9 +52,10 @@ export class ScanSession implements ActiveScan {
 
   private async run(): Promise<ScanOutcome> {
     const { services, scanId, abortController } = this;
-    const { trigger, onProgress } = this.options;
+    const { trigger, confirmedWifi, onProgress } = this.options;
 
-    const wifi = await services.wifi.getWifiInfo();
+    if (!(await hasAccess(services))) return { kind: 'notStarted', reason: 'accessLocked' };
+    const wifi = confirmedWifi ?? (await services.wifi.getWifiInfo());
     if (wifi === null) return { kind: 'notStarted', reason: 'noWifi' };
     if (trigger === 'manual' && !(await services.permissions.requestLocalNetwork())) {
       return { kind: 'notStarted', reason: 'localNetworkDenied' };

@@ -1,9 +1,10 @@
 import type { Database } from '@/types/database';
-import type { ScanOutcome } from '@/types/scan';
+import type { ScanOutcome, ScanTrigger } from '@/types/scan';
 import type { Services } from '@/types/services';
 
 export interface ActiveScan {
   scanId: string;
+  trigger: ScanTrigger;
   /** Settles after the scan is saved. */
   outcome: Promise<ScanOutcome>;
   cancel(): void;
