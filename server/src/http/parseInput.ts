@@ -1,0 +1,13 @@
+import type { z } from 'zod';
+
+import { ApiError } from './ApiError';
+
+/** Validates a request body or query. Throws `invalidRequest`, naming each invalid field. */
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const messages = result.error.issues.map(
+    ({ path, message }) => `${path.join('.') || 'body'}: ${message}`,
+  );
+  throw new ApiError('invalidRequest', messages.join('; '));
+}
