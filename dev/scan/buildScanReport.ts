@@ -2,6 +2,7 @@ import { compact, pick } from 'es-toolkit';
 
 import { getDeviceDetail } from '@/services/devices/getDeviceDetail';
 import { getScanResult } from '@/services/scan/getScanResult';
+import { getSecurityChecks } from '@/services/security/getSecurityChecks';
 import type { Observation } from '@/types/scan';
 
 import type { ScanCommandServices } from './createScanServices';
@@ -28,6 +29,7 @@ async function buildDeviceReport(services: ScanCommandServices, observation: Obs
 /** Reads a saved scan through the queries that the screens use. */
 export async function buildScanReport(services: ScanCommandServices, scanId: string) {
   const { scan, entries, changes } = await getScanResult(services, scanId);
+  const { checks } = await getSecurityChecks(services, scanId);
   const observations = compact(entries.map(({ observation }) => observation));
   return {
     scan: {
@@ -39,6 +41,10 @@ export async function buildScanReport(services: ScanCommandServices, scanId: str
       observations.map((observation) => buildDeviceReport(services, observation)),
     ),
     changes: changes.map((change) => pick(change, ['kind', 'deviceId', 'before', 'after'])),
+    checks: checks.map((check) => ({
+      deviceId: check.host?.device.id ?? null,
+      ...pick(check, ['ruleId', 'outcome', 'weight']),
+    })),
     notifications: services.notifier.scheduledBatches.map(({ deviceIds }) => ({ deviceIds })),
   };
 }

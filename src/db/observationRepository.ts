@@ -3,7 +3,9 @@ import type { Device } from '@/types/device';
 import type { ObservationEntry, PresenceEntry } from '@/types/deviceViews';
 import type { Page } from '@/types/page';
 import type { Observation } from '@/types/scan';
+import type { CheckResult } from '@/types/security';
 
+import { encodeChecks } from './checkEncoding';
 import { createPage, PAGE_QUERY_LIMIT } from './pagination';
 import { decodePorts, type EncodedPorts, encodePorts } from './portEncoding';
 
@@ -94,17 +96,23 @@ export async function selectPresence(
 export async function insertObservations(
   sql: SqlExecutor,
   scanId: string,
-  observations: Omit<Observation, 'scanId'>[],
+  observations: (Omit<Observation, 'scanId'> & { checks: CheckResult[] })[],
 ): Promise<void> {
-  const rows = observations.map(({ ports, ...columns }) => ({ ...columns, ...encodePorts(ports) }));
+  const rows = observations.map(({ ports, checks, ...columns }) => ({
+    ...columns,
+    ...encodePorts(ports),
+    checks: encodeChecks(checks),
+  }));
   await sql.runStatement(
     `INSERT INTO observations (scan_key, device_key, ip, resolved_name, name_source, vendor_clue,
-       response_method, rtt_ms, match_method, identity_unconfirmed, port_states, port_details)
+       response_method, rtt_ms, match_method, identity_unconfirmed, port_states, port_details,
+       checks)
      SELECT (SELECT scan_key FROM scans WHERE id = ?),
        (SELECT device_key FROM devices WHERE id = value ->> 'deviceId'),
        value ->> 'ip', value ->> 'resolvedName', value ->> 'nameSource', value ->> 'vendorClue',
        value ->> 'responseMethod', value ->> 'rttMs', value ->> 'matchMethod',
-       value ->> 'identityUnconfirmed', value ->> 'portStates', value ->> 'portDetails'
+       value ->> 'identityUnconfirmed', value ->> 'portStates', value ->> 'portDetails',
+       value ->> 'checks'
      FROM json_each(?)`,
     [scanId, JSON.stringify(rows)],
   );

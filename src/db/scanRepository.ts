@@ -2,7 +2,9 @@ import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { Page } from '@/types/page';
 import type { Scan, ScanHint } from '@/types/scan';
 import type { ScanSummary } from '@/types/scanViews';
+import type { CheckResult } from '@/types/security';
 
+import { encodeChecks } from './checkEncoding';
 import { createPage, PAGE_QUERY_LIMIT } from './pagination';
 import { requireFound } from './requireFound';
 
@@ -17,7 +19,8 @@ async function queryScans(
     `SELECT id, network_id AS networkId, started_at AS startedAt, observed_at AS observedAt,
        ended_at AS endedAt, trigger, status, failure_reason AS failureReason, hints,
        hosts_probed AS hostsProbed, hosts_total AS hostsTotal, score, checks_run AS checksRun,
-       checks_inconclusive AS checksInconclusive,
+       checks_failed AS checksFailed, checks_warned AS checksWarned,
+       checks_inconclusive AS checksInconclusive, rules_version AS rulesVersion,
        (SELECT coalesce(custom_name, ssid) FROM networks WHERE id = scans.network_id) AS networkName,
        (SELECT count(DISTINCT primary_id) FROM observations JOIN devices USING (device_key)
         WHERE scan_key = scans.scan_key) AS deviceCount,
@@ -87,16 +90,23 @@ export async function selectNextCompletedScan(
   return nextScan ?? null;
 }
 
-export async function upsertScan(sql: SqlExecutor, scan: Scan): Promise<void> {
+export async function upsertScan(
+  sql: SqlExecutor,
+  scan: Scan,
+  networkChecks: CheckResult[],
+): Promise<void> {
   await sql.runStatement(
     `INSERT INTO scans (id, network_id, started_at, observed_at, ended_at, trigger, status,
-       failure_reason, hints, hosts_probed, hosts_total, score, checks_run, checks_inconclusive)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+       failure_reason, hints, hosts_probed, hosts_total, score, checks_run, checks_failed,
+       checks_warned, checks_inconclusive, rules_version, network_checks)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET
        ended_at = excluded.ended_at, status = excluded.status,
        failure_reason = excluded.failure_reason, hints = excluded.hints,
        hosts_probed = excluded.hosts_probed, score = excluded.score,
-       checks_run = excluded.checks_run, checks_inconclusive = excluded.checks_inconclusive`,
+       checks_run = excluded.checks_run, checks_failed = excluded.checks_failed,
+       checks_warned = excluded.checks_warned, checks_inconclusive = excluded.checks_inconclusive,
+       network_checks = excluded.network_checks`,
     [
       scan.id,
       scan.networkId,
@@ -111,7 +121,11 @@ export async function upsertScan(sql: SqlExecutor, scan: Scan): Promise<void> {
       scan.hostsTotal,
       scan.score,
       scan.checksRun,
+      scan.checksFailed,
+      scan.checksWarned,
       scan.checksInconclusive,
+      scan.rulesVersion,
+      encodeChecks(networkChecks),
     ],
   );
 }

@@ -9,6 +9,7 @@ import type {
 import type { DeviceType, Estimate, Identification } from './identification';
 import type { PortProbeResult } from './probe';
 import type { Observation, ScanStatus, ScanTrigger } from './scan';
+import type { CheckResult } from './security';
 
 /** A device as lists show it, with its merged records combined and the user's type applied. */
 export interface DeviceSummary extends Estimate, SeenInterval {
@@ -71,6 +72,8 @@ export interface DeviceDetail extends DeviceSummary {
   ipHistory: AddressInterval[];
   clues: DeviceClue[];
   ports: PortProbeResult[];
+  /** Worst outcome first. Empty for this phone. */
+  checks: CheckResult[];
   /** Up to 30 of the latest completed scans since `firstSeen`, oldest first. */
   presence: PresenceEntry[];
   observationCount: number;

@@ -1,5 +1,6 @@
 import type { MatchMethod } from './device';
 import type { PortProbeResult, ResponseMethod } from './probe';
+import type { ScoreSummary } from './security';
 
 export type ScanTrigger = 'manual' | 'background';
 
@@ -21,7 +22,7 @@ export type ScanHint =
   | 'portsIntercepted'
   | 'vpnActive';
 
-export interface Scan {
+export interface Scan extends ScoreSummary {
   id: string;
   networkId: string;
   startedAt: number;
@@ -37,9 +38,8 @@ export interface Scan {
   hints: ScanHint[];
   hostsProbed: number;
   hostsTotal: number;
-  score: number | null;
-  checksRun: number;
-  checksInconclusive: number;
+  /** The version of the rules that scored the scan. A saved scan is never scored again. */
+  rulesVersion: number;
 }
 
 export type ScanOutcome =

@@ -48,6 +48,12 @@ export function ScanHistoryRow({ scan }: { scan: ScanSummary }) {
       onPress: () => navigation.push('Changes', { networkId, afterScanId: scanId }),
     },
     {
+      key: 'report',
+      icon: 'share-variant',
+      title: t('reports.open'),
+      onPress: () => navigation.push('Reports', { scanId }),
+    },
+    {
       key: 'delete',
       icon: 'delete-outline',
       iconTone: 'error',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ScoreLink } from '@/components/security/ScoreLink';
 import { Section } from '@/components/shared/Section';
 import { StatisticsStrip } from '@/components/shared/StatisticsStrip';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -45,6 +46,7 @@ export function LastScanSection({ scan, reviewCount, now }: LastScanSectionProps
           { value: reviewCount, label: t('home.toReview'), onPress: openReview },
         ]}
       />
+      <ScoreLink scan={scan} />
     </Section>
   );
 }

@@ -48,7 +48,11 @@ export const INITIAL_SCHEMA = `
     hosts_total INTEGER NOT NULL,
     score INTEGER,
     checks_run INTEGER NOT NULL,
-    checks_inconclusive INTEGER NOT NULL
+    checks_failed INTEGER NOT NULL,
+    checks_warned INTEGER NOT NULL,
+    checks_inconclusive INTEGER NOT NULL,
+    rules_version INTEGER NOT NULL,
+    network_checks TEXT NOT NULL
   );
   CREATE INDEX scans_by_network ON scans (network_id);
   CREATE INDEX scans_by_time ON scans (started_at);
@@ -67,6 +71,7 @@ export const INITIAL_SCHEMA = `
     identity_unconfirmed INTEGER NOT NULL,
     port_states TEXT NOT NULL,
     port_details TEXT NOT NULL,
+    checks TEXT NOT NULL,
     PRIMARY KEY (scan_key, device_key)
   ) WITHOUT ROWID;
   CREATE INDEX observations_by_device ON observations (device_key);

@@ -13,9 +13,11 @@ import { NamesSection } from '@/components/device/NamesSection';
 import { NoteSection } from '@/components/device/NoteSection';
 import { PortsSection } from '@/components/device/PortsSection';
 import { ReviewStatusChips } from '@/components/device/ReviewStatusChips';
+import { DeviceFindingsSection } from '@/components/security/DeviceFindingsSection';
 import { QueryFallback } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollContent } from '@/components/shared/ScrollContent';
+import { isFinding } from '@/domain/security/outcomes';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatDeviceName } from '@/i18n/deviceText';
@@ -44,6 +46,8 @@ export function DeviceDetailScreen({ navigation, route }: TabScreenProps<'Device
 
   const deviceId = device.id;
   const [mergeSuggestion] = device.mergeSuggestions;
+  const hasFindings = device.checks.some(isFinding);
+  const findingsSection = <DeviceFindingsSection checks={device.checks} />;
   const editDevice = () =>
     navigation.navigate('DeviceEdit', { deviceId, initialField: 'customName' });
 
@@ -71,10 +75,12 @@ export function DeviceDetailScreen({ navigation, route }: TabScreenProps<'Device
         )}
         <DeviceFacts device={device} />
         {mergeSuggestion && <MergeSuggestionNotice device={device} suggestion={mergeSuggestion} />}
+        {hasFindings && findingsSection}
         {!device.isThisPhone && <EstimateSection device={device} />}
         <NoteSection device={device} />
         <NamesSection device={device} now={now} />
         {!device.isThisPhone && <PortsSection ports={device.ports} />}
+        {!hasFindings && !device.isThisPhone && findingsSection}
         <DeviceHistorySection device={device} now={now} />
         <MergedRecordsSection records={device.mergedRecords} now={now} />
         <DeviceActions device={device} menu={menu} />

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { DeviceRow } from '@/components/device/DeviceRow';
+import { useReportAction } from '@/components/reports/useReportAction';
 import { ChangesLink } from '@/components/scan/ChangesLink';
 import { ScanNotices } from '@/components/scan/ScanNotices';
+import { ScoreLink } from '@/components/security/ScoreLink';
 import { AppText } from '@/components/shared/AppText';
 import { Footnote } from '@/components/shared/Footnote';
 import { GroupedList } from '@/components/shared/GroupedList';
@@ -30,10 +32,11 @@ function ScanResultRow({ entry: { device, ip, observation, badge } }: { entry: S
 export function ScanResultScreen({ route }: TabScreenProps<'ScanResult'>) {
   const { t } = useTranslation();
   const now = useCurrentTime();
+  const reportAction = useReportAction(route.params.scanId);
   const query = useGetScanResultQuery(route.params.scanId);
 
   return (
-    <Screen title={t('scan.result.title')}>
+    <Screen title={t('scan.result.title')} actions={query.error ? [] : [reportAction]}>
       <QueryView query={query}>
         {(result) => (
           <GroupedList
@@ -47,6 +50,7 @@ export function ScanResultScreen({ route }: TabScreenProps<'ScanResult'>) {
                   )}
                 </AppText>
                 <ScanNotices scan={result.scan} />
+                <ScoreLink scan={result.scan} />
                 <ChangesLink result={result} now={now} />
               </>
             }

@@ -4,6 +4,7 @@ import { identifyDevice } from '@/domain/identification/identifyDevice';
 import { listCurrentClues } from '@/domain/inventory/clues';
 import { listNameRecords } from '@/domain/inventory/names';
 import { suggestMerges } from '@/domain/inventory/suggestMerges';
+import { listDeviceChecks } from '@/services/security/listDeviceChecks';
 import type { SqlExecutor } from '@/types/database';
 import type { Device } from '@/types/device';
 import type { DeviceDetail, MergeSuggestion } from '@/types/deviceViews';
@@ -49,6 +50,7 @@ export function getDeviceDetail(
       ipHistory: device.ipHistory,
       clues,
       ports: device.ports,
+      checks: await listDeviceChecks(sql, device),
       presence: await selectPresence(sql, device, PRESENCE_SCAN_COUNT),
       observationCount: await countObservations(sql, device.id),
       mergedRecords: mergedRecords.map((record) =>

@@ -3,20 +3,23 @@ import { differenceBy } from 'es-toolkit';
 import { insertEvents } from '@/db/changeEventRepository';
 import { upsertDevices } from '@/db/deviceRepository';
 import { upsertNetwork } from '@/db/networkRepository';
-import { insertObservations, selectScanObservations } from '@/db/observationRepository';
+import { insertObservations } from '@/db/observationRepository';
 import { applyScan } from '@/domain/inventory/applyScan';
+import { evaluateDeviceChecks } from '@/domain/security/evaluateChecks';
 import type { NetworkInventory } from '@/services/networks/findMatchingNetwork';
 import { isAfterFirstScan } from '@/services/networks/isAfterFirstScan';
 import type { SqlExecutor } from '@/types/database';
 import type { Device } from '@/types/device';
 import type { DiscoveredHost } from '@/types/probe';
-import type { Scan } from '@/types/scan';
+import type { Observation, Scan } from '@/types/scan';
 
 import { listScanEvents } from './listScanEvents';
 
 interface SaveHostsInput extends NetworkInventory {
   scan: Scan;
   hosts: DiscoveredHost[];
+  /** The observations that the scan's early results have stored. */
+  savedObservations: Observation[];
   createId: () => string;
 }
 
@@ -33,8 +36,7 @@ function updatePresence(scan: Scan, knownDevices: Device[], observedDevices: Dev
 
 /** Adds `hosts` to `scan` and the inventory, except those that its early results have stored. */
 export async function saveHosts(sql: SqlExecutor, input: SaveHostsInput): Promise<void> {
-  const { scan, createId } = input;
-  const savedObservations = await selectScanObservations(sql, scan.id);
+  const { scan, savedObservations, createId } = input;
   const savedDeviceIds = new Set(savedObservations.map(({ deviceId }) => deviceId));
   const devices = input.devices.filter(({ id }) => !savedDeviceIds.has(id));
   const hosts = differenceBy(input.hosts, savedObservations, ({ ip }) => ip);
@@ -46,9 +48,13 @@ export async function saveHosts(sql: SqlExecutor, input: SaveHostsInput): Promis
     observedAt: scan.observedAt,
     createId,
   });
+  const checkedObservations = observations.map((observation) => ({
+    ...observation,
+    checks: evaluateDeviceChecks(observation),
+  }));
   await upsertNetwork(sql, network);
   await upsertDevices(sql, updatePresence(scan, devices, observedDevices));
-  await insertObservations(sql, scan.id, observations);
+  await insertObservations(sql, scan.id, checkedObservations);
   if (isAfterFirstScan(network, scan.observedAt)) {
     await insertEvents(sql, scan.id, listScanEvents(scan, devices, observations));
   }

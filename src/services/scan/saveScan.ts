@@ -1,7 +1,13 @@
+import { uniqBy } from 'es-toolkit';
+
 import { selectNetworkDevices } from '@/db/deviceRepository';
 import { requireNetwork, selectNetworks, upsertNetwork } from '@/db/networkRepository';
+import { selectScanObservations } from '@/db/observationRepository';
 import { selectScan, upsertScan } from '@/db/scanRepository';
 import { updateNetwork } from '@/domain/inventory/updateNetwork';
+import { evaluateDeviceChecks, evaluateNetworkChecks } from '@/domain/security/evaluateChecks';
+import { RULES_VERSION } from '@/domain/security/rulesVersion';
+import { summarizeChecks } from '@/domain/security/summarizeChecks';
 import {
   findMatchingNetwork,
   type NetworkInventory,
@@ -9,6 +15,7 @@ import {
 import type { SqlExecutor } from '@/types/database';
 import type { Network } from '@/types/network';
 import type { Scan } from '@/types/scan';
+import type { CheckResult } from '@/types/security';
 import type { Services } from '@/types/services';
 
 import { listScanHints } from './listScanHints';
@@ -41,10 +48,11 @@ function buildNetwork(
 
 function buildScan(
   { startedAt, trigger, status, failureReason, hostsProbed, hostsTotal }: ProbeReport,
+  checks: CheckResult[],
   fields: Pick<Scan, 'id' | 'networkId' | 'observedAt' | 'endedAt' | 'hints'>,
 ): Scan {
   const reportFields = { startedAt, trigger, status, failureReason, hostsProbed, hostsTotal };
-  return { ...fields, ...reportFields, score: null, checksRun: 0, checksInconclusive: 0 };
+  return { ...fields, ...reportFields, ...summarizeChecks(checks), rulesVersion: RULES_VERSION };
 }
 
 /** Stores `report` in one transaction. A `running` scan with `scanId` is continued. */
@@ -65,7 +73,12 @@ export function saveScan(
       : await findMatchingNetwork(sql, wifi, hosts);
     const devices = known?.devices ?? [];
     const network = buildNetwork(known?.network ?? null, report, { observedAt, createId });
-    const scan = buildScan(report, {
+    const savedObservations = await selectScanObservations(sql, scanId);
+    // An observation of the early results stays as it is, so the score uses it and not its host.
+    const scoredHosts = uniqBy([...savedObservations, ...hosts], ({ ip }) => ip);
+    const networkChecks = evaluateNetworkChecks(report);
+    const checks = [...networkChecks, ...scoredHosts.flatMap(evaluateDeviceChecks)];
+    const scan = buildScan(report, checks, {
       id: scanId,
       networkId: network.id,
       observedAt,
@@ -74,7 +87,7 @@ export function saveScan(
     });
 
     await upsertNetwork(sql, network);
-    await upsertScan(sql, scan);
-    await saveHosts(sql, { scan, network, devices, hosts, createId });
+    await upsertScan(sql, scan, networkChecks);
+    await saveHosts(sql, { scan, network, devices, hosts, savedObservations, createId });
   });
 }

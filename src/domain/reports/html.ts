@@ -1,0 +1,20 @@
+import { escape } from 'es-toolkit';
+
+/** Markup that is safe to embed. */
+export interface Html {
+  readonly markup: string;
+}
+
+/** Strings and numbers are escaped; `null` and `false` render nothing. */
+export type HtmlContent = Html | string | number | null | false | HtmlContent[];
+
+function renderContent(content: HtmlContent): string {
+  if (content === null || content === false) return '';
+  if (Array.isArray(content)) return content.map(renderContent).join('');
+  return typeof content === 'object' ? content.markup : escape(String(content));
+}
+
+/** A template tag that escapes every interpolated value except nested `Html`. */
+export function html(literals: TemplateStringsArray, ...values: HtmlContent[]): Html {
+  return { markup: String.raw({ raw: literals }, ...values.map(renderContent)) };
+}

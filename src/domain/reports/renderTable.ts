@@ -1,0 +1,103 @@
+import { sumBy } from 'es-toolkit';
+
+import type { Tone } from '@/theme/colors';
+
+import { type Html, html } from './html';
+import {
+  CELL_PADDING,
+  estimateLineCount,
+  LINE_HEIGHT,
+  PAGE_HEIGHT,
+  PAGE_WIDTH,
+} from './pageLayout';
+import { paginateRows } from './paginateRows';
+
+interface Column {
+  title: string;
+  widthPercent: number;
+}
+
+export interface TableCell {
+  text: string;
+  /** A secondary line. */
+  detail?: string | null;
+  /** Draws `text` as a chip. */
+  tone?: Tone;
+}
+
+export interface TableRow {
+  cells: TableCell[];
+  /** Spans all columns under `cells`. */
+  note?: string;
+}
+
+interface Table {
+  /** Stays on the page of the first rows. */
+  heading: Html;
+  columns: Column[];
+  rows: TableRow[];
+}
+
+const MAX_HEADING_HEIGHT = 120;
+const HEADER_ROW_HEIGHT = 40;
+const ROW_SPACING = 2 * CELL_PADDING.vertical + 1;
+
+function estimateHeight(texts: (string | null | undefined)[], widthPercent: number): number {
+  const width = (PAGE_WIDTH * widthPercent) / 100 - 2 * CELL_PADDING.horizontal;
+  const lineCount = sumBy(texts, (text) => (text ? estimateLineCount(text, width) : 0));
+  return lineCount > 0 ? lineCount * LINE_HEIGHT + ROW_SPACING : 0;
+}
+
+function estimateRowHeight({ cells, note }: TableRow, columns: Column[]): number {
+  const cellHeights = columns.map(({ widthPercent }, index) =>
+    estimateHeight([cells[index]?.text, cells[index]?.detail], widthPercent),
+  );
+  return Math.max(...cellHeights) + estimateHeight([note], 100);
+}
+
+function renderCell({ text, detail, tone }: TableCell): Html {
+  const content = tone ? html`<span class="chip ${tone}">${text}</span>` : html`<bdi>${text}</bdi>`;
+  return html`<td>${content}${detail ? html`<div class="secondary">${detail}</div>` : null}</td>`;
+}
+
+function renderRow({ cells, note }: TableRow): Html {
+  const noteCell = note && html`<td class="note" dir="auto" colspan="${cells.length}">${note}</td>`;
+  return html`<tbody>
+    <tr>
+      ${cells.map(renderCell)}
+    </tr>
+    ${
+      noteCell
+        ? html`<tr>
+            ${noteCell}
+          </tr>`
+        : null
+    }
+  </tbody>`;
+}
+
+/**
+ * WebKit neither repeats `thead` nor keeps a row on one page, but it does keep a block on one.
+ * The rows are therefore split into blocks of at most a page, each with its own header row.
+ */
+export function renderTable({ heading, columns, rows }: Table): Html[] {
+  const headerCells = columns.map(
+    ({ title, widthPercent }) => html`<th style="width: ${widthPercent}%">${title}</th>`,
+  );
+  const measuredRows = rows.map((row) => ({ ...row, height: estimateRowHeight(row, columns) }));
+  const pages = paginateRows(measuredRows, PAGE_HEIGHT - HEADER_ROW_HEIGHT, MAX_HEADING_HEIGHT);
+  return pages.map(
+    (pageRows, index) =>
+      html`<section>
+        ${index === 0 && heading}
+        <table>
+          <thead>
+            <tr>
+              ${headerCells}
+            </tr>
+          </thead>
+          ${pageRows.map(renderRow)}
+        </table>
+      </section>`,
+  );
+}

@@ -1,0 +1,3 @@
+import type { CheckResult } from '@/types/security';
+
+export type Verdict = Pick<CheckResult, 'outcome' | 'evidence'>;
