@@ -1,5 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+// Expo passes only EXPO_PUBLIC_ variables to the app, which needs the dev API's port.
+process.env.EXPO_PUBLIC_DEV_API_PORT = process.env.PORT ?? '';
+
 const config = getDefaultConfig(__dirname);
 
 // expo-sqlite runs as WebAssembly in a browser.

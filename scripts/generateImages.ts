@@ -1,10 +1,11 @@
 // Renders the icons and splash images from assets/images/mark.svg.
 // Usage: npx tsx scripts/generateImages.ts
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
+
+import { findChromium } from './findChromium';
 
 interface ImageSpec {
   fileName: string;
@@ -46,10 +47,6 @@ function buildHtml(markSvg: string, spec: ImageSpec): string {
       svg { --bullet-color: ${spec.bulletColor ?? spec.color}; }
     </style>
     ${markSvg}`;
-}
-
-function findChromium(): string {
-  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
 }
 
 async function generateImages(): Promise<void> {

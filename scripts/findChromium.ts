@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns `CHROMIUM_PATH`, or else the first of `EXECUTABLE_NAMES` on `PATH`. */
+export function findChromium(): string {
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.flatMap((name) =>
+      directories.map((directory) => path.join(directory, name)),
+    ).find((candidate) => existsSync(candidate));
+  if (executablePath) return executablePath;
+  throw new Error(`CHROMIUM_PATH is not set, and PATH has none of ${EXECUTABLE_NAMES.join(', ')}`);
+}
