@@ -13,6 +13,17 @@ import { downloadBlob, printHtml, selectFile } from './browserDialogs';
 
 const PICKED_FILE_NAME = 'picked-file';
 
+async function importDatabase(file: File, path: string): Promise<void> {
+  const sourceDatabase = await deserializeDatabaseAsync(new Uint8Array(await file.arrayBuffer()));
+  const destDatabase = await openDatabaseAsync(path);
+  try {
+    await backupDatabaseAsync({ sourceDatabase, destDatabase });
+  } finally {
+    await sourceDatabase.closeAsync();
+    await destDatabase.closeAsync();
+  }
+}
+
 /**
  * Keeps files in memory, under their names as paths. SQLite has its own virtual file system in a
  * browser, so a backup leaves it by serialization and enters it by deserialization.
@@ -56,15 +67,8 @@ export class BrowserFiles implements FileService {
   }
 
   async openDatabaseFile(path: string): Promise<SqlConnection> {
-    const bytes = new Uint8Array(await this.requireFile(path).arrayBuffer());
-    const sourceDatabase = await deserializeDatabaseAsync(bytes);
-    const destDatabase = await openDatabaseAsync(path);
-    try {
-      await backupDatabaseAsync({ sourceDatabase, destDatabase });
-    } finally {
-      await sourceDatabase.closeAsync();
-      await destDatabase.closeAsync();
-    }
+    const file = this.files.get(path);
+    if (file) await importDatabase(file, path);
     return openExpoConnection(path);
   }
 

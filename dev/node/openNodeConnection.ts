@@ -4,6 +4,8 @@ import type { SqlConnection, SqlValue } from '@/types/database';
 
 export async function openNodeConnection(path: string): Promise<SqlConnection> {
   const database = new Sqlite(path);
+  // expo-sqlite is compiled with this default.
+  database.exec('PRAGMA temp_store = MEMORY');
   return {
     executeScript: async (sql) => {
       database.exec(sql);

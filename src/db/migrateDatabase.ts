@@ -5,7 +5,7 @@ import { MIGRATIONS } from './migrations';
 import { runTransaction } from './runTransaction';
 
 /** "NROS" in ASCII. It distinguishes this app's database from any other SQLite file. */
-const APPLICATION_ID = 0x4e524f53;
+export const APPLICATION_ID = 0x4e524f53;
 
 interface DatabaseHeader {
   applicationId: number;
@@ -36,9 +36,15 @@ async function readSchemaVersion(sql: SqlExecutor): Promise<number> {
   return header.userVersion;
 }
 
-export async function migrateDatabase(sql: SqlExecutor): Promise<void> {
+export async function migrateDatabase(
+  sql: SqlExecutor,
+  targetVersion = MIGRATIONS.length,
+): Promise<void> {
   const schemaVersion = await readSchemaVersion(sql);
-  for (const [index, script] of MIGRATIONS.entries()) {
+  // The file then shrinks at each commit; VACUUM would build its copy in memory in expo-sqlite.
+  // SQLite accepts this pragma only before the first table exists.
+  if (schemaVersion === 0) await sql.executeScript('PRAGMA auto_vacuum = FULL');
+  for (const [index, script] of MIGRATIONS.slice(0, targetVersion).entries()) {
     if (index < schemaVersion) continue;
     await runTransaction(sql, async () => {
       await sql.executeScript(script);

@@ -22,7 +22,7 @@ export interface FileService {
   pickFile(): Promise<StoredFile | null>;
   /** Returns fewer than `byteCount` bytes if the file is shorter. */
   readLeadingBytes(path: string, byteCount: number): Promise<Uint8Array>;
-  /** Opens a separate SQLite connection to `path`, without pragmas or migrations. */
+  /** Opens a separate SQLite connection to `path` or `:memory:`, without pragmas or migrations. */
   openDatabaseFile(path: string): Promise<SqlConnection>;
   /** Does nothing if `path` does not exist. */
   deleteFile(path: string): Promise<void>;

@@ -1,6 +1,28 @@
-import { Screen } from '@/components/shared/Screen';
+import { useTranslation } from 'react-i18next';
 
-/** SCAFFOLD */
+import { BackupSection } from '@/components/settings/BackupSection';
+import { RetentionSection } from '@/components/settings/RetentionSection';
+import { StorageUsageCard } from '@/components/settings/StorageUsageCard';
+import { QueryView } from '@/components/shared/QueryView';
+import { Screen } from '@/components/shared/Screen';
+import { ScrollContent } from '@/components/shared/ScrollContent';
+import { useGetStorageUsageQuery } from '@/store/api/storageApi';
+
 export function StorageScreen() {
-  return <Screen title="Storage">{null}</Screen>;
+  const { t } = useTranslation();
+  const query = useGetStorageUsageQuery();
+
+  return (
+    <Screen title={t('storage.title')}>
+      <QueryView query={query}>
+        {(usage) => (
+          <ScrollContent>
+            <StorageUsageCard usage={usage} />
+            <RetentionSection />
+            <BackupSection databaseBytes={usage.database.sizeBytes} />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }
