@@ -17,7 +17,7 @@ test('the first scan lists the gateway and fills the inventory', async ({ app })
 
 test('a custom name survives a restart', async ({ app, page }) => {
   await app.runScan();
-  await app.pressButton('Work laptop');
+  await app.pressButton(/^Work laptop/);
   await app.pressButton('Edit device');
   await app.getControl('Name', 'textbox').fill('Study laptop');
   await app.pressButton('Save');
@@ -26,5 +26,5 @@ test('a custom name survives a restart', async ({ app, page }) => {
   await page.reload();
   await app.openTab('Devices');
 
-  await expect(app.getControl('Study laptop')).toBeVisible();
+  await expect(app.getControl(/^Study laptop/)).toBeVisible();
 });
