@@ -1,10 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { ApiClient } from '@/api/createApiClient';
+import { createVerificationApi } from '@/api/createVerificationApi';
+import { GRACE_PERIOD_DAYS, GRACE_PERIOD_MS, TRIAL_DAYS, TRIAL_MS } from '@/config/plan';
+import { createRecord } from '@/domain/entitlement/record';
+import { loadRecord, updateRecord } from '@/services/entitlement/recordStorage';
+import type { VerificationApi } from '@/types/billing';
 
+import { FakeAttestation } from './fakes/FakeAttestation';
+import { BILLING_OUTCOMES, FakeBilling } from './fakes/FakeBilling';
 import type { FakeClock } from './fakes/FakeClock';
-import type { PanelSection } from './panel/types';
+import { FakeVerificationApi, VERIFICATION_OUTCOMES } from './fakes/FakeVerificationApi';
+import type { PanelAction, PanelSection } from './panel/types';
 
-/** SCAFFOLD: fake billing and attestation, the dev server's verification, and their panel section. */
-export function createDevPlan(_apiClient: ApiClient, _clock: FakeClock) {
-  const section: PanelSection = { title: 'Plan', actions: [] };
-  return { services: {}, section };
+function listOutcomeActions<Outcome extends string>(
+  name: string,
+  fake: { outcome: Outcome },
+  outcomes: readonly Outcome[],
+): PanelAction[] {
+  return outcomes.map((outcome) => ({
+    label: `${name}: ${outcome}`,
+    run() {
+      fake.outcome = outcome;
+      return `${name} outcome: ${outcome}.`;
+    },
+  }));
+}
+
+/** Fake billing and attestation, the dev server's verification, and their panel section. */
+export function createDevPlan(apiClient: ApiClient, clock: FakeClock) {
+  const billing = new FakeBilling(clock);
+  const fakeApi = new FakeVerificationApi(clock);
+  const serverApi = createVerificationApi(apiClient);
+  const verificationApi: VerificationApi = {
+    ...serverApi,
+    verifyPurchase: (request) =>
+      (fakeApi.outcome === 'success' ? serverApi : fakeApi).verifyPurchase(request),
+  };
+  // Not the keychain: a store build on the same iPhone would find the fake purchases there.
+  const recordServices = { clock, entitlementStorage: AsyncStorage };
+
+  function advanceClock(durationMs: number): string {
+    clock.advanceTime(durationMs);
+    return `The clock reads ${new Date(clock.getTime()).toLocaleString()}.`;
+  }
+
+  async function endTrial(): Promise<string> {
+    const { elapsedMs, latestTime } = (await loadRecord(recordServices)).trialStopwatch;
+    const trialEnd = latestTime + TRIAL_MS - elapsedMs;
+    return advanceClock(Math.max(0, trialEnd - clock.getTime()));
+  }
+
+  async function resetPlan(): Promise<string> {
+    clock.resetOffset();
+    billing.clearPurchases();
+    billing.outcome = 'success';
+    fakeApi.outcome = 'success';
+    await updateRecord(recordServices, () => createRecord(clock.getTime()));
+    return 'The trial has restarted at the real time, with no purchases.';
+  }
+
+  const section: PanelSection = {
+    title: 'Plan',
+    actions: [
+      { label: `Advance to day ${TRIAL_DAYS + 1}`, run: endTrial },
+      { label: `Advance ${GRACE_PERIOD_DAYS} days`, run: () => advanceClock(GRACE_PERIOD_MS) },
+      { label: 'Reset trial and purchases', run: resetPlan },
+      ...listOutcomeActions('Billing', billing, BILLING_OUTCOMES),
+      {
+        label: 'Complete pending purchases',
+        run: () => `Completed purchases: ${billing.completePendingPurchases()}.`,
+      },
+      ...listOutcomeActions('Verification', fakeApi, VERIFICATION_OUTCOMES),
+    ],
+  };
+
+  return {
+    services: { ...recordServices, billing, attestation: new FakeAttestation(), verificationApi },
+    section,
+  };
 }

@@ -1,6 +1,16 @@
+import type { Attestation } from '@/types/api';
 import type { AttestationService } from '@/types/billing';
 
-/** SCAFFOLD */
+import { FAKE_ATTESTATION_TOKEN } from './fakePurchaseToken';
+
 export class FakeAttestation implements AttestationService {
-  kind = '';
+  discardedKeyCount = 0;
+
+  async createAttestation(): Promise<Attestation> {
+    return { kind: 'playIntegrity', token: FAKE_ATTESTATION_TOKEN };
+  }
+
+  async discardKey(): Promise<void> {
+    this.discardedKeyCount += 1;
+  }
 }

@@ -13,4 +13,8 @@ export class FakeClock implements Clock {
   advanceTime(durationMs: number): void {
     this.offsetMs += durationMs;
   }
+
+  resetOffset(): void {
+    this.offsetMs = 0;
+  }
 }
