@@ -5,6 +5,8 @@ import { AppText } from '@/components/shared/AppText';
 import { Row } from '@/components/shared/Row';
 import { RowGroup } from '@/components/shared/RowGroup';
 import { ScrollContent } from '@/components/shared/ScrollContent';
+import { TRIAL_DAYS } from '@/config/plan';
+import { useEntitlement } from '@/hooks/useEntitlement';
 import { spacing } from '@/theme/spacing';
 import { useColors } from '@/theme/ThemeProvider';
 
@@ -15,6 +17,12 @@ export function OnboardingPage({ name }: { name: OnboardingPageName }) {
   const { t } = useTranslation();
   const { icon, points } = ONBOARDING_PAGES[name];
   const colors = useColors();
+  // The first read starts the trial. On iOS the trial of an earlier installation continues.
+  const trialDaysLeft = useEntitlement().data?.trialDaysLeft ?? TRIAL_DAYS;
+  const message =
+    name === 'trial' && trialDaysLeft < TRIAL_DAYS
+      ? t('onboarding.pages.trial.resumed', { count: trialDaysLeft })
+      : t(`onboarding.pages.${name}.message`);
   const hero = (
     <View style={[styles.hero, { backgroundColor: colors.header }]}>
       <RadarIllustration icon={icon} />
@@ -25,10 +33,10 @@ export function OnboardingPage({ name }: { name: OnboardingPageName }) {
         isCentered
         maxFontSizeMultiplier={1.4}
       >
-        {t(`onboarding.pages.${name}.title`)}
+        {t(`onboarding.pages.${name}.title`, { trialDays: TRIAL_DAYS })}
       </AppText>
       <AppText variant="lead" color="onHeader" isCentered>
-        {t(`onboarding.pages.${name}.message`)}
+        {message}
       </AppText>
     </View>
   );

@@ -1,11 +1,32 @@
 import { screen } from '@testing-library/react-native';
 
+import { DAY_MS } from '@/config/time';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { launchApp, pressButton, restartApp } from '@dev/testing/renderApp';
 
 async function advancePages(pageCount: number) {
   for (let index = 0; index < pageCount; index += 1) await pressButton('Continue');
 }
+
+it('states the length of the trial', async () => {
+  await launchApp(createTestServices());
+
+  await advancePages(2);
+
+  expect(screen.getByRole('heading', { name: 'Free for 14 days' })).toBeVisible();
+  expect(screen.getByText(/^Your trial has started/)).toBeVisible();
+});
+
+it('starts the trial at first launch, before onboarding ends', async () => {
+  const services = createTestServices();
+  await launchApp(services);
+  services.clock.advanceTime(3 * DAY_MS);
+
+  await restartApp(services);
+  await advancePages(2);
+
+  expect(screen.getByText(/^The trial on this phone has 11 days left/)).toBeVisible();
+});
 
 it('explains the location permission before it prompts', async () => {
   const services = createTestServices();

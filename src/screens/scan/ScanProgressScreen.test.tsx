@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { TRIAL_MS } from '@/config/plan';
+import { ENTITLEMENT_KEY } from '@/services/entitlement/recordStorage';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { flushUpdates, pressButton, renderApp } from '@dev/testing/renderApp';
 import { GATEWAY, LAPTOP, PRINTER, TV } from '@dev/testing/testHosts';
@@ -78,4 +80,21 @@ it('scans again after an unexpected error', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('5 devices')).toBeVisible();
+});
+
+it('opens the paywall when the trial ends between the tap and the start of the scan', async () => {
+  const json = await services.entitlementStorage.getItem(ENTITLEMENT_KEY);
+  jest
+    .spyOn(services.entitlementStorage, 'getItem')
+    .mockResolvedValueOnce(json)
+    .mockImplementationOnce(async () => {
+      services.clock.advanceTime(TRIAL_MS);
+      return json;
+    });
+
+  await pressButton('Scan now');
+  expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeVisible();
+
+  await pressButton('Close');
+  expect(screen.getByRole('button', { name: 'Scan now' })).toBeVisible();
 });

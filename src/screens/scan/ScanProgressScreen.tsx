@@ -25,15 +25,21 @@ export function ScanProgressScreen({ navigation }: RootScreenProps<'ScanProgress
   const hasResults = useAppSelector((state) => state.scan.progress?.areRespondersComplete ?? false);
   const [saveEarlyResults, earlyResults] = useSaveEarlyResultsMutation();
   const scanId = outcome?.kind === 'saved' ? outcome.scanId : earlyResults.data;
+  const notStartedReason = outcome?.kind === 'notStarted' ? outcome.reason : null;
+  const failure = outcome?.kind === 'error' ? 'error' : notStartedReason;
 
   useEffect(() => {
     if (scanId) navigation.dispatch(createTabAction('HomeTab', 'ScanResult', { scanId }));
   }, [navigation, scanId]);
 
-  if (outcome && outcome.kind !== 'saved') {
+  useEffect(() => {
+    if (failure === 'accessLocked') navigation.replace('Plan');
+  }, [navigation, failure]);
+
+  if (failure) {
     return (
       <Screen title={t('scan.progress.idleTitle')} navigationIcon="close">
-        <ScanNotSavedState reason={outcome.kind === 'error' ? 'error' : outcome.reason} />
+        {failure !== 'accessLocked' && <ScanNotSavedState reason={failure} />}
       </Screen>
     );
   }
