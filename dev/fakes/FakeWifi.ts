@@ -6,8 +6,10 @@ import { ListenerSet } from './ListenerSet';
 
 /** Withholds the SSID, the BSSID and nearby networks without location access, as a phone does. */
 export class FakeWifi implements WifiService {
-  nearbyNetworks: NearbyNetwork[] | null = [];
+  nearbyNetworks: NearbyNetwork[] = [];
   hasMobileData = true;
+  /** Withholds the radio's values and nearby networks. */
+  hasIosLimits = false;
   private readonly listeners = new ListenerSet();
 
   constructor(
@@ -16,12 +18,17 @@ export class FakeWifi implements WifiService {
   ) {}
 
   async getWifiInfo(): Promise<WifiInfo | null> {
-    if (this.wifiInfo === null || this.hasLocationAccess()) return this.wifiInfo;
-    return { ...this.wifiInfo, ssid: null, bssid: null };
+    if (this.wifiInfo === null) return null;
+    return {
+      ...this.wifiInfo,
+      ...(!this.hasLocationAccess() && { ssid: null, bssid: null }),
+      ...(this.hasIosLimits && { rssiDbm: null, frequencyMhz: null, linkSpeedMbps: null }),
+    };
   }
 
   async getNearbyNetworks(): Promise<NearbyNetwork[] | null> {
-    return this.nearbyNetworks === null || this.hasLocationAccess() ? this.nearbyNetworks : [];
+    if (this.hasIosLimits) return null;
+    return this.hasLocationAccess() ? this.nearbyNetworks : [];
   }
 
   async getConnectionType(): Promise<ConnectionType> {

@@ -34,8 +34,12 @@ function convertError(error: unknown, { url, signal }: ApiRequest): RequestError
   return new RequestError(classifyStatus(status), message, apiCode);
 }
 
-export function createApiClient(baseUrl: string): ApiClient {
-  const http = axios.create({ baseURL: baseUrl });
+/** A caller in Node passes `{ adapter: 'fetch' }`, since axios's `http` adapter returns no blobs. */
+export function createApiClient(
+  baseUrl: string,
+  options?: Pick<AxiosRequestConfig, 'adapter'>,
+): ApiClient {
+  const http = axios.create({ baseURL: baseUrl, ...options });
 
   // On iOS the `timeout` of an XMLHttpRequest limits only inactivity, so an abort is the deadline.
   async function sendRequest({ timeout = API_TIMEOUT_MS, ...request }: ApiRequest) {

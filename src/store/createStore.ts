@@ -3,12 +3,16 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { Services } from '@/types/services';
 
 import { baseApi } from './api/baseApi';
+import { internetTestSlice } from './slices/internetTestSlice';
 import { messageSlice } from './slices/messageSlice';
 import { scanSlice } from './slices/scanSlice';
 
+// Written inside `configureStore`, this call infers a state of type `any`.
+const rootReducer = combineSlices(baseApi, internetTestSlice, messageSlice, scanSlice);
+
 export function createStore(services: Services) {
   return configureStore({
-    reducer: combineSlices(baseApi, messageSlice, scanSlice),
+    reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

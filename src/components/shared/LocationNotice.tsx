@@ -11,7 +11,10 @@ import { Notice } from './Notice';
 /** Offers the step that grants location access. Renders nothing if access is already granted. */
 export function LocationNotice({ title }: { title: string }) {
   const { t } = useTranslation();
-  const { data: access } = useGetLocationAccessQuery();
+  // Android's quick settings switch location off without moving the app to the background.
+  const { data: access } = useGetLocationAccessQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
   const [requestLocation] = useRequestLocationMutation();
   const [openSystemSettings] = useOpenSystemSettingsMutation();
   if (!access || (access.status === 'granted' && access.isEnabled)) return null;

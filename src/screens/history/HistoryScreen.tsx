@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ScanHistoryRow } from '@/components/history/ScanHistoryRow';
+import { ToolHistoryRow } from '@/components/history/ToolHistoryRow';
 import { ScanButton } from '@/components/scan/ScanButton';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { groupByDay } from '@/components/shared/groupByDay';
@@ -9,12 +10,12 @@ import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { usePagedItems } from '@/hooks/usePagedItems';
-import { useListScansInfiniteQuery } from '@/store/api/scansApi';
+import { useListHistoryInfiniteQuery } from '@/store/api/historyApi';
 
 export function HistoryScreen() {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const query = useListScansInfiniteQuery({});
+  const query = useListHistoryInfiniteQuery({});
   const { items, loadNextPage } = usePagedItems(query);
 
   return (
@@ -22,9 +23,15 @@ export function HistoryScreen() {
       <QueryView query={query}>
         {() => (
           <GroupedList
-            groups={groupByDay(items, (scan) => scan.startedAt, now)}
-            getKey={(scan) => scan.id}
-            renderRow={(scan) => <ScanHistoryRow scan={scan} />}
+            groups={groupByDay(items, (entry) => entry.time, now)}
+            getKey={(entry) => entry.id}
+            renderRow={(entry) =>
+              entry.kind === 'scan' ? (
+                <ScanHistoryRow scan={entry.scan} />
+              ) : (
+                <ToolHistoryRow result={entry.result} />
+              )
+            }
             onEndReached={loadNextPage}
             emptyState={
               <EmptyState

@@ -4,9 +4,11 @@ import { trustDevices } from '@/services/devices/trustDevices';
 import { updateDevice } from '@/services/devices/updateDevice';
 import { LAPTOP, ROUTER, TV } from '@/services/scan/testing/hosts';
 import { findDevice, listChanges } from '@/services/scan/testing/queries';
+import { getToolResult } from '@/services/tools/toolResults';
 import { buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { recordToolResult } from '@dev/testing/recordToolResult';
 
 import { listNetworks } from './listNetworks';
 import { mergeNetworks } from './mergeNetworks';
@@ -96,4 +98,13 @@ it('rejects merging a network into itself', async () => {
   await expect(mergeNetworks(services, { networkId, knownNetworkId: networkId })).rejects.toThrow(
     'must differ',
   );
+});
+
+it('moves tool results to the known network', async () => {
+  const { id, networkId } = await recordToolResult(services);
+  expect(networkId).toBe(networkIds.networkId);
+
+  await mergeNetworks(services, networkIds);
+
+  expect(await getToolResult(services, id)).toMatchObject({ networkId: networkIds.knownNetworkId });
 });

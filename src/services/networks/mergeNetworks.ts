@@ -8,6 +8,7 @@ import {
   requireNetwork,
   upsertNetwork,
 } from '@/db/networkRepository';
+import { moveToolResults } from '@/db/toolResultRepository';
 import { matchDevicesAcrossNetworks } from '@/domain/inventory/matchDevicesAcrossNetworks';
 import { groupDevices, hasRecord, linkRecords } from '@/services/devices/deviceGroups';
 import type { Device } from '@/types/device';
@@ -73,6 +74,7 @@ export function mergeNetworks(
     await insertSubnetAlias(sql, network);
     await insertSubnetAlias(sql, known);
     await moveNetworkRows(sql, networkId, knownNetworkId);
+    await moveToolResults(sql, networkId, knownNetworkId);
     await deleteNetworkRow(sql, networkId);
     await upsertNetwork(sql, combineNetworks(network, known));
     return knownNetworkId;
