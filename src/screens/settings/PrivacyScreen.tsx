@@ -13,6 +13,7 @@ const TOPICS = [
   { section: 'phone', name: 'savedData', icon: 'cellphone' },
   { section: 'phone', name: 'location', icon: 'map-marker-outline' },
   { section: 'wifi', name: 'scans', icon: 'radar' },
+  { section: 'wifi', name: 'monitoring', icon: 'shield-sync-outline' },
   { section: 'wifi', name: 'nameLookups', icon: 'dns-outline' },
   { section: 'internet', name: 'verification', icon: 'receipt-text-check-outline' },
   { section: 'internet', name: 'attestation', icon: 'storefront-outline' },

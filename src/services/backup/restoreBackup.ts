@@ -2,7 +2,7 @@ import { replaceAllRows } from '@/db/bulkOperations';
 import { stopMonitoring } from '@/services/monitoring/stopMonitoring';
 import { cancelActiveScan } from '@/services/scan/cancelActiveScan';
 import { getSettings, updateSettings } from '@/services/settings/settings';
-import { runMaintenance } from '@/services/storage/runMaintenance';
+import { withRetentionLock } from '@/services/storage/withRetentionLock';
 import type { ValidatedBackup } from '@/types/backup';
 import type { Services } from '@/types/services';
 
@@ -28,7 +28,7 @@ function logCleanupFailure(error: unknown): void {
 /** Replaces all data with the backup's in one transaction. Rejects only if the data is unchanged. */
 export async function restoreBackup(services: Services, backup: ValidatedBackup): Promise<void> {
   try {
-    await runMaintenance(() => replaceData(services, backup));
+    await withRetentionLock(() => replaceData(services, backup));
     // No restored network is monitored, so a task that stays registered scans nothing.
     await stopMonitoring(services).catch(logCleanupFailure);
   } finally {

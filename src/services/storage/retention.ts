@@ -5,7 +5,7 @@ import { updateSettings } from '@/services/settings/settings';
 import type { Services } from '@/types/services';
 import type { RetentionDays } from '@/types/storage';
 
-import { runMaintenance } from './runMaintenance';
+import { withRetentionLock } from './withRetentionLock';
 
 type RetentionServices = Pick<Services, 'clock' | 'database' | 'settingsStorage'>;
 
@@ -48,7 +48,7 @@ export function shortenRetention(
   services: RetentionServices,
   retentionDays: NonNullable<RetentionDays>,
 ): Promise<number> {
-  return runMaintenance(async () => {
+  return withRetentionLock(async () => {
     await updateSettings(services, { retentionDays });
     return deleteExpiredScans(services, retentionDays);
   });

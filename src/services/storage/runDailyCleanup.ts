@@ -4,7 +4,7 @@ import type { Services } from '@/types/services';
 
 import { deleteExports } from './deleteExports';
 import { deleteExpiredScans } from './retention';
-import { runMaintenance } from './runMaintenance';
+import { withRetentionLock } from './withRetentionLock';
 
 /** A longer gap between cleanups can be a wrong date, so scans get one more day. */
 const CLOCK_JUMP_THRESHOLD_MS = 180 * DAY_MS;
@@ -13,7 +13,7 @@ const CLOCK_JUMP_THRESHOLD_MS = 180 * DAY_MS;
 export function runDailyCleanup(
   services: Pick<Services, 'clock' | 'database' | 'files' | 'settingsStorage'>,
 ): Promise<void> {
-  return runMaintenance(async () => {
+  return withRetentionLock(async () => {
     const now = services.clock.getTime();
     const { retentionDays, lastCleanupAt } = await getSettings(services);
     // lastCleanupAt is in the future after the clock was set back.

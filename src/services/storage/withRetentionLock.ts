@@ -1,4 +1,4 @@
 import pLimit from 'p-limit';
 
 /** Serializes cleanup and restore, so that no batch of a cleanup deletes restored scans. */
-export const runMaintenance = pLimit(1);
+export const withRetentionLock = pLimit(1);
