@@ -8,6 +8,7 @@ import { ConfirmationProvider } from '@/components/shared/ConfirmationProvider';
 import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
 import { MessageSnackbar } from '@/components/shared/MessageSnackbar';
 import { useLiveRefresh } from '@/hooks/useLiveRefresh';
+import { useMaintenance } from '@/hooks/useMaintenance';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { getErrorCode } from '@/store/api/baseApi';
 import { useGetSettingsQuery } from '@/store/api/settingsApi';
@@ -24,6 +25,7 @@ export function AppContent() {
   const preparation = usePrepareAppQuery();
   const isLoading = (!areFontsLoaded && !fontError) || settings.isLoading || preparation.isLoading;
   useLiveRefresh();
+  useMaintenance(preparation.isSuccess);
 
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();

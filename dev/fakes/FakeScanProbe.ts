@@ -37,12 +37,20 @@ export class FakeScanProbe implements ScanProbe {
   readonly identifiedAddresses: string[] = [];
   private pauseFraction: number | null = null;
   private resolvePause: (() => void) | null = null;
+  private onPause: (() => void) | null = null;
 
   constructor(public hosts: DiscoveredHost[] = []) {}
 
   /** Holds the next scan at `fraction` of its range until `resumeScan` or an abort. */
   pauseNextScan(fraction = 0.5): void {
     this.pauseFraction = fraction;
+  }
+
+  /** Resolves when a scan reaches the fraction given to `pauseNextScan`. */
+  waitForPause(): Promise<void> {
+    return new Promise((resolve) => {
+      this.onPause = resolve;
+    });
   }
 
   resumeScan(): void {
@@ -85,6 +93,7 @@ export class FakeScanProbe implements ScanProbe {
 
   private waitForResume(signal: AbortSignal): Promise<void> {
     this.pauseFraction = null;
+    this.onPause?.();
     return new Promise((resolve) => {
       this.resolvePause = resolve;
       signal.addEventListener('abort', () => resolve());

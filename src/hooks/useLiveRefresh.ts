@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 
+import { addRunEndListener } from '@/services/monitoring/backgroundRuns';
 import { baseApi, TAG_TYPES } from '@/store/api/baseApi';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useServices } from './useServices';
 
-/** Reloads the open screens after a Wi-Fi change, and when the app returns to the foreground. */
+/** Reloads the open screens after a Wi-Fi change, a return to the foreground or a background run. */
 export function useLiveRefresh(): void {
   const { wifi, lifecycle } = useServices();
   const dispatch = useAppDispatch();
@@ -21,5 +22,10 @@ export function useLiveRefresh(): void {
         if (state === 'foreground') dispatch(baseApi.util.invalidateTags([...TAG_TYPES]));
       }),
     [lifecycle, dispatch],
+  );
+
+  useEffect(
+    () => addRunEndListener(() => dispatch(baseApi.util.invalidateTags([...TAG_TYPES]))),
+    [dispatch],
   );
 }

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useNotificationRouting } from '@/hooks/useNotificationRouting';
 import { DeviceEditScreen } from '@/screens/device/DeviceEditScreen';
 import { NetworkRenameScreen } from '@/screens/networks/NetworkRenameScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
@@ -17,9 +18,10 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator({ isOnboardingComplete }: { isOnboardingComplete: boolean }) {
   const theme = useNavigationTheme();
+  const routingProps = useNotificationRouting(isOnboardingComplete);
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} {...routingProps}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isOnboardingComplete ? (
           <>

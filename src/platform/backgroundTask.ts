@@ -34,8 +34,8 @@ export const backgroundScheduler: BackgroundScheduler = {
 };
 
 /**
- * The system can suspend the process without an expiration event. On resumption every pending
- * probe times out, and a scan that completed then would mark present devices as missing.
+ * Android has no expiration event, and expo-background-task 57.0.24 drops the one of iOS. When a
+ * suspended process resumes, its probes time out, which would mark present devices as missing.
  */
 function addResumptionListener(listener: () => void): Unsubscribe {
   let previousTime = Date.now();

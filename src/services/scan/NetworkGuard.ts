@@ -4,7 +4,7 @@ import type { WifiService } from '@/types/services';
 import type { WifiInfo } from '@/types/wifi';
 
 /** Roaming to another BSSID is no change. Two networks can share a subnet, so the SSID counts. */
-function detectNetworkChange(
+export function detectNetworkChange(
   initial: WifiInfo,
   current: WifiInfo | null,
 ): ScanFailureReason | null {

@@ -63,9 +63,7 @@ export class ScanSession implements ActiveScan {
 
     this.probeRun = new ProbeRun(services, { wifi, trigger, abortController, onProgress });
     const { status } = await this.probeAndSave(this.probeRun);
-    await notifyNewDevices(services, scanId).catch((error: unknown) =>
-      console.warn(`notifyNewDevices failed for scanId ${scanId}`, error),
-    );
+    await notifyNewDevices(services, scanId);
     return { kind: 'saved', scanId, status };
   }
 

@@ -8,6 +8,8 @@ import type { Services } from '@/types/services';
 
 import { getScanResult } from './getScanResult';
 
+export type AlertServices = Pick<Services, 'database' | 'notifier' | 'settingsStorage'>;
+
 const MAX_LISTED_DEVICES = 3;
 
 function formatBody(entries: ScanResultEntry[]): string {
@@ -19,11 +21,7 @@ function formatBody(entries: ScanResultEntry[]): string {
   return count > 0 ? i18n.t('notification.truncatedList', { devices, count }) : devices;
 }
 
-/** Schedules at most one notification for the new devices of a saved scan. */
-export async function notifyNewDevices(
-  services: Pick<Services, 'database' | 'notifier' | 'settingsStorage'>,
-  scanId: string,
-): Promise<void> {
+async function scheduleAlert(services: AlertServices, scanId: string): Promise<void> {
   const { newDeviceAlerts } = await getSettings(services);
   if (!newDeviceAlerts) return;
 
@@ -41,4 +39,11 @@ export async function notifyNewDevices(
     title: i18n.t('notification.title', { count: newEntries.length, network }),
     body: formatBody(newEntries),
   });
+}
+
+/** Schedules at most one notification for the new devices of a saved scan. Never rejects. */
+export function notifyNewDevices(services: AlertServices, scanId: string): Promise<void> {
+  return scheduleAlert(services, scanId).catch((error: unknown) =>
+    console.warn(`notifyNewDevices failed for scanId ${scanId}`, error),
+  );
 }

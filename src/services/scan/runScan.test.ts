@@ -1,5 +1,6 @@
 import { buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
+import { endTrial } from '@dev/testing/endTrial';
 import { recordScan } from '@dev/testing/recordScan';
 
 import { getScanResult } from './getScanResult';
@@ -44,6 +45,15 @@ it('does not start a manual scan without local network permission', async () => 
   const outcome = await runScan(services, { trigger: 'manual' });
 
   expect(outcome).toEqual({ kind: 'notStarted', reason: 'localNetworkDenied' });
+  expect(services.scanProbe.scanCount).toBe(0);
+});
+
+it.each(['manual', 'background'])('starts no %s scan after the trial', async (trigger) => {
+  await endTrial(services);
+
+  const outcome = await runScan(services, { trigger });
+
+  expect(outcome).toEqual({ kind: 'notStarted', reason: 'accessLocked' });
   expect(services.scanProbe.scanCount).toBe(0);
 });
 

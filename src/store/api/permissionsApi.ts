@@ -13,6 +13,10 @@ const permissionsApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(({ permissions }) => permissions.requestLocation()),
       invalidatesTags: ['Permissions', 'Wifi'],
     }),
+    getNotificationStatus: build.query({
+      queryFn: createQueryFn(({ notifier }) => notifier.getPermissionStatus()),
+      providesTags: ['Permissions'],
+    }),
     requestNotifications: build.mutation({
       queryFn: createQueryFn(({ notifier }) => notifier.requestPermission()),
       invalidatesTags: ['Permissions'],
@@ -29,6 +33,7 @@ const permissionsApi = baseApi.injectEndpoints({
 export const {
   useGetLocationAccessQuery,
   useRequestLocationMutation,
+  useGetNotificationStatusQuery,
   useRequestNotificationsMutation,
   useRequestLocalNetworkMutation,
   useOpenSystemSettingsMutation,

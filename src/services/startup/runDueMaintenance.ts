@@ -1,0 +1,27 @@
+import { verifyPlanIfDue } from '@/services/entitlement/verifyPlanIfDue';
+import { runDailyCleanup } from '@/services/storage/runDailyCleanup';
+import type { Database } from '@/types/database';
+import type { Services } from '@/types/services';
+
+// The app can start or return while the background task runs, and both request maintenance.
+const pendingRuns = new WeakMap<Database, Promise<unknown>>();
+
+function runSteps(services: Services): Promise<unknown> {
+  return Promise.all([
+    verifyPlanIfDue(services).catch((error: unknown) =>
+      console.warn('verifyPlanIfDue failed', error),
+    ),
+    runDailyCleanup(services).catch((error: unknown) =>
+      console.warn('runDailyCleanup failed', error),
+    ),
+  ]);
+}
+
+/** Verifies the plan and removes expired data, each when it is due. Never rejects. */
+export async function runDueMaintenance(services: Services): Promise<void> {
+  const { database } = services;
+  const run =
+    pendingRuns.get(database) ?? runSteps(services).finally(() => pendingRuns.delete(database));
+  pendingRuns.set(database, run);
+  await run;
+}
