@@ -16,5 +16,8 @@ function renderContent(content: HtmlContent): string {
 
 /** A template tag that escapes every interpolated value except nested `Html`. */
 export function html(literals: TemplateStringsArray, ...values: HtmlContent[]): Html {
-  return { markup: String.raw({ raw: literals }, ...values.map(renderContent)) };
+  const markup = literals.reduce(
+    (text, literal, index) => text + renderContent(values[index - 1] ?? null) + literal,
+  );
+  return { markup };
 }

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import { i18n } from '@/i18n';
 import type { Tone } from '@/theme/colors';
 
 import { type Html, html } from './html';
@@ -32,14 +33,16 @@ export interface TableRow {
 }
 
 interface Table {
-  /** Stays on the page of the first rows. */
-  heading: Html;
+  title: string;
+  /** Replaces the default heading, which is `title`, above the first rows. */
+  heading?: Html;
   columns: Column[];
   rows: TableRow[];
 }
 
-const MAX_HEADING_HEIGHT = 120;
-const HEADER_ROW_HEIGHT = 40;
+/** The continuation heading and the header row. */
+const PAGE_HEADER_HEIGHT = 60;
+const FIRST_PAGE_EXTRA_HEIGHT = 100;
 const ROW_SPACING = 2 * CELL_PADDING.vertical + 1;
 
 function estimateHeight(texts: (string | null | undefined)[], widthPercent: number): number {
@@ -80,16 +83,22 @@ function renderRow({ cells, note }: TableRow): Html {
  * WebKit neither repeats `thead` nor keeps a row on one page, but it does keep a block on one.
  * The rows are therefore split into blocks of at most a page, each with its own header row.
  */
-export function renderTable({ heading, columns, rows }: Table): Html[] {
+export function renderTable({ title, heading, columns, rows }: Table): Html[] {
+  const firstHeading = heading ?? html`<h2>${title}</h2>`;
+  const continuationHeading = html`<h3>${i18n.t('reports.document.continued', { title })}</h3>`;
   const headerCells = columns.map(
-    ({ title, widthPercent }) => html`<th style="width: ${widthPercent}%">${title}</th>`,
+    (column) => html`<th style="width: ${column.widthPercent}%">${column.title}</th>`,
   );
   const measuredRows = rows.map((row) => ({ ...row, height: estimateRowHeight(row, columns) }));
-  const pages = paginateRows(measuredRows, PAGE_HEIGHT - HEADER_ROW_HEIGHT, MAX_HEADING_HEIGHT);
+  const pages = paginateRows(
+    measuredRows,
+    PAGE_HEIGHT - PAGE_HEADER_HEIGHT,
+    FIRST_PAGE_EXTRA_HEIGHT,
+  );
   return pages.map(
     (pageRows, index) =>
       html`<section>
-        ${index === 0 && heading}
+        ${index === 0 ? firstHeading : continuationHeading}
         <table>
           <thead>
             <tr>

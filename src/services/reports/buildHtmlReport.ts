@@ -16,8 +16,8 @@ const SECTION_RENDERERS = [
   renderSummary,
   renderCoverage,
   renderFindings,
-  renderDevices,
   renderChanges,
+  renderDevices,
   renderLimits,
 ];
 

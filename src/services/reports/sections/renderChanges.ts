@@ -44,6 +44,7 @@ export function renderChanges({ changes, entries, previousScan }: ReportData): H
     time && html`<p>${i18n.t('reports.document.changes.previousScan', { time })}</p>`;
   const ipByDeviceId = new Map(entries.map(({ device, ip }) => [device.id, ip]));
   return renderTable({
+    title,
     heading: html`<h2>${title}</h2>
       ${baseline}`,
     columns: [

@@ -1,4 +1,4 @@
-import { type Html, html } from '@/domain/reports/html';
+import type { Html } from '@/domain/reports/html';
 import { renderTable } from '@/domain/reports/renderTable';
 import { CHECK_OUTCOMES } from '@/domain/security/outcomes';
 import { DEVICE_RULES, NETWORK_RULES } from '@/domain/security/rules';
@@ -20,7 +20,7 @@ export function renderCoverage({ checks }: ReportData): Html[] {
     widthPercent: 15,
   }));
   return renderTable({
-    heading: html`<h2>${i18n.t('reports.document.coverage')}</h2>`,
+    title: i18n.t('reports.document.coverage'),
     columns: [
       { title: i18n.t('reports.document.column.check'), widthPercent: 40 },
       ...outcomeColumns,

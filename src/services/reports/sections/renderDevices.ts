@@ -1,4 +1,4 @@
-import { type Html, html } from '@/domain/reports/html';
+import type { Html } from '@/domain/reports/html';
 import { renderTable, type TableRow } from '@/domain/reports/renderTable';
 import { listPortsInState } from '@/domain/security/evaluatePorts';
 import { i18n } from '@/i18n';
@@ -38,7 +38,7 @@ function buildRow({ device, observation }: ObservedDevice): TableRow {
   return {
     cells: [
       { text: formatDeviceName(device), detail: description },
-      { text: observation.ip, detail: device.macAddress },
+      { text: observation.ip, detail: device.macAddress?.toUpperCase() },
       { text: formatOpenPorts(observation.ports) },
       { text: i18n.t(`device.reviewStatus.${reviewStatus}`), tone: REVIEW_TONES[reviewStatus] },
     ],
@@ -54,7 +54,7 @@ export function renderDevices(data: ReportData): Html[] {
   }
 
   return renderTable({
-    heading: html`<h2>${title}</h2>`,
+    title,
     columns: [
       { title: i18n.t('reports.document.column.deviceAndNote'), widthPercent: 42 },
       { title: i18n.t('reports.document.column.address'), widthPercent: 21 },

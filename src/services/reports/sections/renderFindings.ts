@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { type Html, html } from '@/domain/reports/html';
 import { renderTable } from '@/domain/reports/renderTable';
 import { groupChecksByRule } from '@/domain/security/groupChecksByRule';
@@ -25,18 +27,21 @@ export function renderFindings({ checks }: ReportData): Html[] {
     return [renderEmptySection(title, i18n.t('security.empty.findings.message'))];
   }
 
+  // Most findings of a rule share one sentence.
+  const getSentence = memoize(describeEvidence, { getCacheKey: JSON.stringify });
   const columns = [
     { title: i18n.t('reports.document.column.subject'), widthPercent: 28 },
     { title: i18n.t('reports.document.column.evidence'), widthPercent: 72 },
   ];
   return groups.flatMap((group, index) =>
     renderTable({
+      title: i18n.t(`security.rule.${group.ruleId}.finding`),
       heading: html`${index === 0 && html`<h2>${title}</h2>`}${renderRuleHeading(group)}`,
       columns,
       rows: group.checks.map((check) => ({
         cells: [
           { text: formatCheckSubject(check), detail: check.host?.ip },
-          { text: describeEvidence(check.evidence) },
+          { text: getSentence(check.evidence) },
         ],
       })),
     }),
