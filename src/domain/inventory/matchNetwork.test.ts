@@ -53,6 +53,31 @@ describe('matchNetwork', () => {
     },
   );
 
+  describe('with a gateway identifier that the router model can share', () => {
+    const router = { ...ROUTER, stableId: 'factory-udn' };
+    const CAFE_WIFI = { ssid: 'Corner Café', bssid: '50:c7:bf:12:34:56' };
+
+    it('separates an access point with another SSID on another unit', () => {
+      const home = buildCandidate([router, ...buildHosts('nas')]);
+
+      expect(matchNetworkId(CAFE_WIFI, [router], home)).toBeUndefined();
+    });
+
+    it('matches an extender with its own SSID when another known device responds', () => {
+      const home = buildCandidate([router, ...buildHosts('nas', 'den', 'loft', 'shed')]);
+      const hosts = [router, ...buildHosts('nas', 'till', 'desk', 'bar')];
+
+      expect(matchNetworkId(CAFE_WIFI, hosts, home)).toBe('home');
+    });
+
+    it('separates three unknown devices from three known ones without an SSID', () => {
+      const home = buildCandidate([router, ...buildHosts('nas', 'den', 'loft')]);
+      const hosts = [router, ...buildHosts('till', 'desk', 'bar')];
+
+      expect(matchNetworkId(WITHHELD, hosts, home)).toBeUndefined();
+    });
+  });
+
   it.each([{ bssid: OTHER_WIFI.bssid }, OTHER_WIFI, WITHHELD])(
     'matches the same devices on %j',
     (wifi) => {

@@ -14,9 +14,12 @@ import {
   listNonGenericValues,
 } from './evidence';
 import { filterPortableClues, groupPortableClues } from './portableClues';
+import { containsUnitAddress, isUnitIdentifier } from './routerUnit';
 import { findSharedValues } from './sharedValues';
 
 const MIN_EVIDENCE_DEVICES = 2;
+/** Sets of this size with only the gateway in common outweigh the gateway's identifier. */
+const MIN_CONTRADICTING_DEVICES = 4;
 
 export interface NetworkCandidate {
   network: Network;
@@ -42,6 +45,12 @@ export function hasEqualAddressing(network: Network, wifi: WifiInfo): boolean {
 
 export function isKnownBssid(network: Network, { bssid }: WifiInfo): boolean {
   return bssid !== null && network.knownBssids.includes(bssid);
+}
+
+/** A router's other band can have its own SSID, but its BSSID comes from the same unit. */
+function isForeignAccessPoint(network: Network, { ssid, bssid }: WifiInfo): boolean {
+  const isSameUnit = bssid !== null && containsUnitAddress(bssid, network);
+  return !areCompatible(network.ssid, ssid) && !isSameUnit;
 }
 
 /** Returns the identifiers and non-generic hostnames in `clues`. */
@@ -84,12 +93,22 @@ function compareCandidate({ network, devices }: NetworkCandidate, input: MatchNe
   );
   const hostSet = buildHostSet(hosts);
   const deviceSet = buildDeviceSet(devices);
+  const commonCount = Math.min(
+    countDevicesIn(hostSet, deviceSet),
+    countDevicesIn(deviceSet, hostSet),
+  );
+  const smallerSetSize = Math.min(hostSet.length, deviceSet.length);
+  const isGatewayContradicted =
+    commonCount === 1 &&
+    (smallerSetSize >= MIN_CONTRADICTING_DEVICES || isForeignAccessPoint(network, wifi));
   return {
     network,
     hasKnownBssid: isKnownBssid(network, wifi),
-    hasEqualGateway: commonGatewayValues.length > 0,
-    commonCount: Math.min(countDevicesIn(hostSet, deviceSet), countDevicesIn(deviceSet, hostSet)),
-    smallerSetSize: Math.min(hostSet.length, deviceSet.length),
+    hasEqualGateway: commonGatewayValues.some(
+      (value) => !isGatewayContradicted || isUnitIdentifier(value, network),
+    ),
+    commonCount,
+    smallerSetSize,
   };
 }
 

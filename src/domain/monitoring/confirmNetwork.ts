@@ -1,7 +1,7 @@
 import { intersection, uniq } from 'es-toolkit';
 
 import { listIdentityValues, type NetworkCandidate } from '@/domain/inventory/matchNetwork';
-import { isPrivateMacAddress, parseMacAddress } from '@/domain/network/macAddress';
+import { isUnitIdentifier } from '@/domain/inventory/routerUnit';
 import type { Network } from '@/types/network';
 import type { DiscoveredHost } from '@/types/probe';
 
@@ -9,16 +9,6 @@ import { listReferenceHosts, type ReferenceHost } from './referenceHosts';
 
 /** One device proves nothing, because a laptop travels with its owner. */
 const MIN_CONFIRMING_HOSTS = 2;
-
-/**
- * Some routers ship with one UDN for the whole model, so only a value made from the unit's MAC
- * address is unique. The addresses of one unit differ only in their first and last octets.
- */
-function isUnitIdentifier(value: string, { knownBssids }: Network): boolean {
-  if (parseMacAddress(value) === value) return !isPrivateMacAddress(value);
-  const digits = value.replace(/[:-]/g, '');
-  return knownBssids.some((bssid) => digits.includes(bssid.split(':').slice(1, -1).join('')));
-}
 
 function isSufficientEvidence(hosts: ReferenceHost[], network: Network): boolean {
   const gatewayValues = hosts.flatMap((host) => (host.isGateway ? host.identityValues : []));
