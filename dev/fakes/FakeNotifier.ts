@@ -21,6 +21,10 @@ export class FakeNotifier implements Notifier {
     if (this.permissionStatus === 'granted') this.scheduledBatches.push(batch);
   }
 
+  async dismissNotifications(): Promise<void> {
+    this.scheduledBatches.length = 0;
+  }
+
   async getPermissionStatus(): Promise<PermissionStatus> {
     return this.permissionStatus;
   }

@@ -79,5 +79,11 @@ export function createNotifier(): Notifier {
     return () => subscription.remove();
   }
 
-  return { schedule, getPermissionStatus, requestPermission, addTapListener };
+  return {
+    schedule,
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
+    getPermissionStatus,
+    requestPermission,
+    addTapListener,
+  };
 }

@@ -53,6 +53,8 @@ export interface NotificationBatch extends NotificationTarget {
 export interface Notifier {
   /** Shows one local notification. Does nothing without permission. */
   schedule(batch: NotificationBatch): Promise<void>;
+  /** Removes the delivered notifications, whose text names devices. */
+  dismissNotifications(): Promise<void>;
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Reports each tapped notification once, including one that launched the app. */

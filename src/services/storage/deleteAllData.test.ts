@@ -44,6 +44,14 @@ it.each([NOTE, 'Study printer', 'lounge-tv', '192.0.2.', 'api.example'])(
   },
 );
 
+it('dismisses the notifications that name devices', async () => {
+  await services.notifier.schedule({ scanId: '', deviceIds: [], title: '', body: 'lounge-tv' });
+
+  await deleteAllData(services);
+
+  expect(services.notifier.scheduledBatches).toEqual([]);
+});
+
 it('shrinks the database file', async () => {
   const sizeBefore = statSync(services.databasePath).size;
 

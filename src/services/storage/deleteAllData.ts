@@ -13,4 +13,5 @@ export async function deleteAllData(services: Services): Promise<void> {
   // Cancelling comes last, so that a scan that starts later queues behind the deletion.
   await cancelActiveScan(services);
   await services.database.withConnection(eraseAllRows);
+  await services.notifier.dismissNotifications();
 }
