@@ -14,14 +14,15 @@ export function ScanNotices({ scan }: { scan: Scan }) {
   const { t } = useTranslation();
   const startScan = useStartScan();
   const { status, failureReason, hostsProbed, hostsTotal } = scan;
+  const isManual = scan.trigger === 'manual';
   const buttons: ButtonProps[] = [{ label: t('scan.again'), onPress: startScan }];
 
   return (
     <>
       {status === 'running' && (
-        <Card onPress={startScan}>
+        <Card onPress={isManual ? startScan : undefined}>
           <AppText variant="strong">{t('scan.progress.remaining')}</AppText>
-          <ScanProgressBar />
+          {isManual && <ScanProgressBar />}
         </Card>
       )}
       {status === 'cancelled' && (

@@ -59,6 +59,14 @@ it('shows the closed ports on demand', async () => {
   expect(screen.getAllByText('Closed: connection refused')).toHaveLength(13);
 });
 
+it('does not call filtered ports closed', async () => {
+  const host = buildHost({ ip: '192.0.2.60', hostname: 'firewalled', otherPortState: 'filtered' });
+
+  await openAfterScans('firewalled', [host]);
+
+  expect(screen.getByText('No port answered')).toBeVisible();
+});
+
 it('keeps an earlier address in the history', async () => {
   await openAfterScans('study-laptop', [LAPTOP], [{ ...LAPTOP, ip: '192.0.2.57' }]);
 
