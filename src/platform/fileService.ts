@@ -67,7 +67,8 @@ export const fileService: FileService = {
   },
 
   async writePdf(path, html) {
-    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
+    // Without `textZoom`, Android applies the system's font scale to the page.
+    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS, textZoom: 100 });
     await new File(uri).move(getFile(path));
   },
 
