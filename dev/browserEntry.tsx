@@ -41,7 +41,6 @@ const services = {
   createId: randomUUID,
   database: createDatabase(openExpoConnection),
   settingsStorage: AsyncStorage,
-  entitlementStorage: AsyncStorage,
   files: new BrowserFiles(),
 };
 

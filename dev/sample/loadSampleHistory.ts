@@ -5,16 +5,18 @@ import type { Services } from '@/types/services';
 import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { FakeClock } from '@dev/fakes/FakeClock';
 
-import { clearCameraName, joinVisitor, movePrinter, removeTablet } from './sampleChanges';
-import { SAMPLE_HOSTS, SAMPLE_WIFI } from './sampleHome';
+import { clearCameraName, movePrinter, removeTablet } from './sampleChanges';
+import { SAMPLE_HOSTS, SAMPLE_VISITORS, SAMPLE_WIFI } from './sampleHome';
 
 const DAY_COUNT = 30;
 const TABLET_ABSENCE_INTERVAL_DAYS = 6;
+/** The dev panel joins the other visitors first, so that they are new. */
+const HISTORY_VISITORS = SAMPLE_VISITORS.slice(-1);
 
 function listHosts(daysAgo: number): DiscoveredHost[] {
   const hosts =
     daysAgo % TABLET_ABSENCE_INTERVAL_DAYS === 0 ? removeTablet(SAMPLE_HOSTS) : SAMPLE_HOSTS;
-  return daysAgo === 0 ? clearCameraName(joinVisitor(hosts)) : movePrinter(hosts);
+  return daysAgo === 0 ? clearCameraName([...hosts, ...HISTORY_VISITORS]) : movePrinter(hosts);
 }
 
 /** Saves a daily scan of the sample home through `runScan`, and returns the scan count. */
