@@ -5,7 +5,7 @@ const PAYLOAD_VERSION = 1;
 
 type ToolResultRow = Omit<ToolResult, 'payload'> & { payload: string };
 
-/** Omits a row whose payload does not match its kind, which an edited backup can contain. */
+/** Omits a row with an unreadable payload, so that the rest of History still loads. */
 async function queryToolResults(
   sql: SqlExecutor,
   clauses: string,

@@ -13,6 +13,7 @@ interface ChartTextProps {
   y: number;
   anchor?: 'start' | 'middle';
   color?: ColorName;
+  /** Semibold and outlined, for text that can cross a line. */
   isStrong?: boolean;
 }
 
@@ -25,16 +26,29 @@ export function ChartText({
   isStrong,
 }: ChartTextProps) {
   const colors = useColors();
+  const layout = {
+    x,
+    y,
+    textAnchor: anchor,
+    fontFamily: isStrong ? fontFamily.semiBold : fontFamily.regular,
+    fontSize: CHART_FONT_SIZE,
+  };
   return (
-    <Text
-      x={x}
-      y={y}
-      textAnchor={anchor}
-      fill={colors[color]}
-      fontFamily={isStrong ? fontFamily.semiBold : fontFamily.regular}
-      fontSize={CHART_FONT_SIZE}
-    >
-      {text}
-    </Text>
+    <>
+      {isStrong && (
+        <Text
+          {...layout}
+          fill="none"
+          stroke={colors.surface}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        >
+          {text}
+        </Text>
+      )}
+      <Text {...layout} fill={colors[color]}>
+        {text}
+      </Text>
+    </>
   );
 }

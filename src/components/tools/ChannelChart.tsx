@@ -14,7 +14,7 @@ import { useColors } from '@/theme/ThemeProvider';
 import type { AccessPoint, ChannelSurvey, WifiBand } from '@/types/toolResult';
 
 const RSSI_DOMAIN_DBM: [number, number] = [-100, -20];
-const MAX_LABEL_LENGTH = 14;
+const MAX_LABEL_LENGTH = 12;
 const OTHER_NETWORK_COLORS = ['info', 'warning', 'neutral'] as const;
 
 /** The axis also extends to every access point outside this range. */
@@ -35,7 +35,10 @@ function selectColor({ relation, bssid }: AccessPoint): ColorName {
 function truncateName(name: string): string {
   const characters = [...name];
   return characters.length > MAX_LABEL_LENGTH
-    ? `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`
+    ? `${characters
+        .slice(0, MAX_LABEL_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
     : name;
 }
 

@@ -80,7 +80,7 @@ export function ChannelReport({ survey, ageText, header }: ChannelReportProps) {
             <AppText variant="strong">{formatChannelAdvice(survey, band)}</AppText>
             <ChannelChart survey={survey} band={band} height={190} />
             <AppText variant="caption" color="secondaryText">
-              {ageText}
+              {joinDetails(t('tools.channels.axes'), ageText)}
             </AppText>
           </Card>
         </>

@@ -86,6 +86,9 @@ export function StabilityMeasurements({ stability }: { stability: StabilityPaylo
           </View>
         ))}
       </View>
+      <AppText variant="label" color="secondaryText">
+        {t('tools.stability.axis')}
+      </AppText>
       <LineChart
         summary={t('tools.stability.chart', {
           gateway: describeSeries(stability?.gateway),

@@ -52,10 +52,23 @@ export function calculateSteadyMbps(transfers: Transfer[], durationMs: number): 
   return calculateMeanMbps(transfers, findRampUpEnd(transfers, durationMs), durationMs);
 }
 
+/** The earliest start among the transfers that overlap the last one. */
+function findFinalTransfersStart(transfers: Transfer[]): number {
+  const lastStartMs = Math.max(...transfers.map(({ startMs }) => startMs));
+  const finalTransfers = transfers.filter(({ endMs }) => endMs >= lastStartMs);
+  return Math.min(...finalTransfers.map(({ startMs }) => startMs));
+}
+
 export function buildSpeedSamples(transfers: Transfer[], durationMs: number): SpeedSample[] {
   const intervalMs = durationMs / SAMPLE_COUNT;
-  return range(SAMPLE_COUNT).map((index) => ({
-    elapsedMs: Math.round((index + 1) * intervalMs),
-    mbps: calculateMeanMbps(transfers, index * intervalMs, (index + 1) * intervalMs),
-  }));
+  // The final transfers accelerate as other streams end, so only their joint mean is known.
+  const finalStartMs = findFinalTransfersStart(transfers);
+  return range(SAMPLE_COUNT).map((index) => {
+    const startMs = index * intervalMs;
+    const mbps =
+      startMs > finalStartMs
+        ? calculateMeanMbps(transfers, finalStartMs, durationMs)
+        : calculateMeanMbps(transfers, startMs, startMs + intervalMs);
+    return { elapsedMs: Math.round(startMs + intervalMs), mbps };
+  });
 }

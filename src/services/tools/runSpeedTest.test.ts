@@ -58,6 +58,15 @@ it('stops at 200 MB down and 50 MB up', async () => {
   expect([sum(download), sum(upload)]).toEqual([200_000_000, 50_000_000]);
 });
 
+it('charts a constant link as constant up to the byte limit', async () => {
+  services.speedApi.mbps.download = 250;
+
+  const { downSamples } = (await runTest()).result.payload;
+
+  const deviations = downSamples.slice(-12).map(({ mbps }) => Math.abs(mbps - 250));
+  expect(Math.max(...deviations)).toBeLessThan(10);
+});
+
 it('saves the result with the scanned network', async () => {
   await runTimersUntilSettled(recordScan(services, [GATEWAY]));
   const [network] = await listNetworks(services);
