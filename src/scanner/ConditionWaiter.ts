@@ -5,38 +5,43 @@ interface PendingWait {
 
 /** Owns the timers of one scan, so that `close` ends every wait at once. */
 export class ConditionWaiter {
-  private readonly pendingWaits = new Set<PendingWait>();
+  /** Grouped by address, so that the cost of a packet does not grow with the number of hosts. */
+  private readonly waitsByIp = new Map<string | null, Set<PendingWait>>();
   private isClosed = false;
 
-  /** Resolves when `isSatisfied` returns true, after `timeoutMs`, or on `close`. */
-  async waitUntil(isSatisfied: () => boolean, timeoutMs: number): Promise<void> {
+  /** Resolves when `isSatisfied` is true at a check of `ip`, after `timeoutMs`, or on `close`. */
+  async waitUntil(isSatisfied: () => boolean, timeoutMs: number, ip: string | null): Promise<void> {
     if (this.isClosed || isSatisfied()) return;
 
+    const pendingWaits = this.waitsByIp.get(ip) ?? new Set();
+    this.waitsByIp.set(ip, pendingWaits);
     await new Promise<void>((resolve) => {
       const finishWait = () => {
         clearTimeout(timer);
-        this.pendingWaits.delete(pendingWait);
+        pendingWaits.delete(pendingWait);
         resolve();
       };
       const timer = setTimeout(finishWait, timeoutMs);
       const pendingWait = { isSatisfied, finishWait };
-      this.pendingWaits.add(pendingWait);
+      pendingWaits.add(pendingWait);
     });
   }
 
   waitForDelay(delayMs: number): Promise<void> {
-    return this.waitUntil(() => false, delayMs);
+    return this.waitUntil(() => false, delayMs, null);
   }
 
-  /** Call it after each change to state that a condition reads. */
-  checkConditions(): void {
-    for (const { isSatisfied, finishWait } of this.pendingWaits) {
-      if (this.isClosed || isSatisfied()) finishWait();
+  /** Call it after each change to state that a condition of `ip` reads. */
+  checkConditions(ip: string): void {
+    for (const { isSatisfied, finishWait } of this.waitsByIp.get(ip) ?? []) {
+      if (isSatisfied()) finishWait();
     }
   }
 
   close(): void {
     this.isClosed = true;
-    this.checkConditions();
+    for (const pendingWaits of this.waitsByIp.values()) {
+      pendingWaits.forEach(({ finishWait }) => finishWait());
+    }
   }
 }

@@ -49,7 +49,7 @@ export class HostRegistry {
   private readonly records = new Map<string, AddressRecord>();
   private readonly hosts = new Map<string, DiscoveredHost>();
   private readonly responderListeners: ((ip: string) => void)[] = [];
-  private readonly changeListeners: (() => void)[] = [];
+  private readonly changeListeners: ((ip: string) => void)[] = [];
   private interceptedPorts: number[] = [];
 
   constructor(addresses: string[]) {
@@ -64,7 +64,7 @@ export class HostRegistry {
     this.responderListeners.push(listener);
   }
 
-  addChangeListener(listener: () => void): void {
+  addChangeListener(listener: (ip: string) => void): void {
     this.changeListeners.push(listener);
   }
 
@@ -126,7 +126,7 @@ export class HostRegistry {
     if (!wasHost && this.hasResponded(ip)) {
       this.responderListeners.forEach((listener) => listener(ip));
     }
-    this.changeListeners.forEach((listener) => listener());
+    this.changeListeners.forEach((listener) => listener(ip));
   }
 
   private rebuildHost(record: AddressRecord): void {

@@ -16,6 +16,11 @@ type RawValue = string | null | undefined;
 
 export type RawClueValues = Partial<Record<ClueKind, RawValue | RawValue[]>>;
 
+/** A UTF-8 decoder substitutes U+FFFD for the bytes of another encoding. */
+export function hasDecodingError(text: string): boolean {
+  return text.includes('\ufffd');
+}
+
 /** Returns one line of at most `MAX_TEXT_LENGTH` code points, without control characters. */
 function sanitizeText(text: string): string {
   const line = text
@@ -58,7 +63,8 @@ export function createClues(
   return (Object.keys(values) as ClueKind[]).flatMap((kind) =>
     [values[kind]].flat().flatMap((rawValue) => {
       const value = normalizeValue(kind, sanitizeText(rawValue ?? ''));
-      return value && !PLACEHOLDER_TEXT.test(value) ? [{ source, serviceType, kind, value }] : [];
+      const isUsable = value && !PLACEHOLDER_TEXT.test(value) && !hasDecodingError(value);
+      return isUsable ? [{ source, serviceType, kind, value }] : [];
     }),
   );
 }

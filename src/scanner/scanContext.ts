@@ -28,7 +28,7 @@ export function createScanContext(
 ): ScanContext {
   const registry = new HostRegistry(addresses);
   const waiter = new ConditionWaiter();
-  registry.addChangeListener(() => waiter.checkConditions());
+  registry.addChangeListener((ip) => waiter.checkConditions(ip));
   return {
     transports,
     wifi,

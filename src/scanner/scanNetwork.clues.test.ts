@@ -142,3 +142,13 @@ it('loses only the clues of a malformed reply', async () => {
 
   expect(formatClues(clues)).toEqual(CAST_CLUES);
 });
+
+it('keeps the reverse DNS name from a gateway that replies after 1.5 s', async () => {
+  const udp = { 53: serveDnsRecords([buildPtrRecord(HOST_IP, 'tv.lan')]) };
+
+  const clues = await scanHostClues(
+    new SimulatedLan([{ ip: '192.0.2.1', latencyMs: 1500, udp }, { ip: HOST_IP }]),
+  );
+
+  expect(formatClues(clues)).toEqual(['hostname=tv']);
+});

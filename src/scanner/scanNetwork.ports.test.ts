@@ -160,3 +160,13 @@ it('does not mistake 40 hosts that ignore ICMP for interception', async () => {
   expect(scan.interceptedPorts).toEqual([]);
   expect(scan.responders).toHaveLength(40);
 });
+
+it('does not mistake hosts that lose their first ping in a full subnet for interception', async () => {
+  const hosts = range(2, 14).map((octet) => ({ ip: `192.0.2.${octet}`, pingLossEndMs: 1000 }));
+
+  const scan = await runSimulatedScan(new SimulatedLan(hosts), {
+    wifi: { ip: '192.0.2.14', prefixLength: 28 },
+  });
+
+  expect(scan.interceptedPorts).toEqual([]);
+});

@@ -28,7 +28,7 @@ export async function sweepAddress(
 
   for (const timeoutMs of UNICAST_TIMEOUTS_MS) {
     sendSweepRequests(context, sources, ip);
-    await waiter.waitUntil(() => !registry.isSilent(ip), timeoutMs);
+    await waiter.waitUntil(() => !registry.isSilent(ip), timeoutMs, ip);
     if (!registry.isSilent(ip)) return;
   }
 }

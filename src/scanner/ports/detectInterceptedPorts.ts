@@ -1,6 +1,6 @@
 import { range, uniq } from 'es-toolkit';
 
-import { SCAN_PORTS } from '@/config/scan';
+import { SCAN_PORTS, SWEEP_REPEAT_DELAY_MS } from '@/config/scan';
 import type { ScanContext } from '@/scanner/scanContext';
 
 import { CONNECTION_PRIORITY, enqueueConnection, isTcpResponse } from './connections';
@@ -28,9 +28,16 @@ async function isPortIntercepted(
       result: await enqueueConnection(context, { ip, port }, CONNECTION_PRIORITY.silentAddress),
     })),
   );
-  const silentProbes = probes.filter(({ ip }) => !context.registry.hasResponded(ip));
-  const responseCount = silentProbes.filter(({ result }) => isTcpResponse(result)).length;
-  return responseCount >= MIN_RESPONSE_COUNT && responseCount > silentProbes.length / 2;
+  function hasSilentMajorityResponded(): boolean {
+    const silentProbes = probes.filter(({ ip }) => !context.registry.hasResponded(ip));
+    const responseCount = silentProbes.filter(({ result }) => isTcpResponse(result)).length;
+    return responseCount >= MIN_RESPONSE_COUNT && responseCount > silentProbes.length / 2;
+  }
+
+  if (!hasSilentMajorityResponded()) return false;
+  // In a full subnet, most silent addresses are hosts that lost a request and answer its repeat.
+  await context.waiter.waitForDelay(2 * SWEEP_REPEAT_DELAY_MS);
+  return hasSilentMajorityResponded();
 }
 
 /**

@@ -28,6 +28,35 @@ it('decodes entities in the title', () => {
   expect(formatClues(parseBanner(page).clues)).toEqual(['pageTitle=NAS – R&D']);
 });
 
+it.each([
+  ['ISO-8859-1 in a header', 'Content-Type: text/html; charset=ISO-8859-1', '', 'K\xfcche'],
+  ['Windows-1252 in the page', 'Connection: close', '<meta charset="windows-1252">', 'K\xfcche'],
+  ['ISO-8859-1 for UTF-8', 'Content-Type: text/html; charset=iso-8859-1', '', 'K\xc3\xbcche'],
+])('decodes the title of a page that declares %s', (_description, header, meta, title) => {
+  const text = `HTTP/1.1 200 OK\r\n${header}\r\n\r\n${meta}<title>${title}</title>`;
+
+  expect(formatClues(parseBanner(Buffer.from(text, 'latin1')).clues)).toEqual(['pageTitle=Küche']);
+});
+
+it('omits a title in GB2312', () => {
+  const text =
+    'HTTP/1.1 200 OK\r\n\r\n<meta charset="gb2312"><title>\xc2\xb7\xd3\xc9\xc6\xf7</title>';
+
+  expect(parseBanner(Buffer.from(text, 'latin1')).clues).toEqual([]);
+});
+
+it.each(['utf8', 'latin1'] as const)('decodes a realm in %s', (encoding) => {
+  const text = 'HTTP/1.1 401 Unauthorized\r\nWWW-Authenticate: Basic realm="Büro"\r\n\r\n';
+
+  expect(formatClues(parseBanner(Buffer.from(text, encoding)).clues)).toEqual(['realm=Büro']);
+});
+
+it('requests an uncompressed page', () => {
+  const { request } = httpProtocol.createReadOptions('192.0.2.1', 80);
+
+  expect(Buffer.from(request).toString()).toContain('\r\nAccept-Encoding: identity\r\n');
+});
+
 it('takes the realm and not the title of a 401 response', () => {
   const page = buildHttpResponse({
     status: 'HTTP/1.1 401 Unauthorized',

@@ -1,7 +1,10 @@
 import { Buffer } from 'buffer';
 
+import { hasDecodingError } from '@/scanner/clues';
+
 const STATUS_LINE = /^(HTTP|RTSP)\/\d(?:\.\d)? +(\d{3})\b/i;
 const HEADER_TERMINATOR = /\r?\n\r?\n/;
+const LATIN1_DECLARATION = /(charset|encoding)=["']?(iso-8859-15?|windows-1252)\b/i;
 
 export const DEFAULT_HTTP_PORT = 80;
 
@@ -32,8 +35,16 @@ export function encodeGetRequest(ip: string, port: number, path: string): Uint8A
     `Host: ${port === DEFAULT_HTTP_PORT ? ip : `${ip}:${port}`}`,
     'User-Agent: Netroster',
     'Accept: */*',
+    // Without this header, a server may use any compression (RFC 9110, section 12.5.3).
+    'Accept-Encoding: identity',
     'Connection: close',
   ]);
+}
+
+/** Valid UTF-8 takes precedence, because servers declare Latin-1 by default. */
+function decodeText(latin1Text: string, isLatin1Allowed: boolean): string {
+  const text = Buffer.from(latin1Text, 'latin1').toString('utf8');
+  return isLatin1Allowed && hasDecodingError(text) ? latin1Text : text;
 }
 
 function parseHeaders(lines: string[]): Map<string, string> {
@@ -73,13 +84,14 @@ export function parseHttpResponse(received: Uint8Array): HttpResponse | null {
   const terminator = HEADER_TERMINATOR.exec(text);
   if (!protocol || !terminator) return null;
 
-  const headers = parseHeaders(text.slice(0, terminator.index).split('\n').slice(1));
+  const headerSection = decodeText(text.slice(0, terminator.index), true);
+  const headers = parseHeaders(headerSection.split('\n').slice(1));
   const rawBody = extractBody(text.slice(terminator.index + terminator[0].length), headers);
   return {
     protocol: protocol.toUpperCase(),
     statusCode: Number(statusCode),
     headers,
-    body: Buffer.from(rawBody.latin1Text, 'latin1').toString('utf8'),
+    body: decodeText(rawBody.latin1Text, LATIN1_DECLARATION.test(text)),
     isComplete: rawBody.isComplete,
   };
 }

@@ -17,6 +17,13 @@ it("omits Samba's all-zero MAC address", () => {
   expect(formatClues(clues)).toEqual(['hostname=NAS', 'workgroup=WORKGROUP']);
 });
 
+it('omits a hostname in an OEM code page', () => {
+  // "BÜRO-PC" in code page 850.
+  const clues = parseNodeStatus(buildNodeStatus('B\x9aRO-PC'));
+
+  expect(clues.map(({ kind }) => kind)).toEqual(['workgroup', 'macAddress']);
+});
+
 it('finds no clue in an echoed request', () => {
   expect(parseNodeStatus(NODE_STATUS_REQUEST)).toEqual([]);
 });

@@ -30,7 +30,8 @@ export const NODE_STATUS_REQUEST: Uint8Array = Buffer.concat([
 
 function readNameEntry(packet: Buffer, offset: number) {
   return {
-    name: packet.toString('latin1', offset, offset + NAME_TEXT_BYTES),
+    // The packet does not name its code page, so a name that is not valid UTF-8 gives no clue.
+    name: packet.toString('utf8', offset, offset + NAME_TEXT_BYTES),
     suffix: packet.readUInt8(offset + NAME_TEXT_BYTES),
     isGroup: (packet.readUInt16BE(offset + NAME_TEXT_BYTES + 1) & GROUP_NAME_FLAG) !== 0,
   };

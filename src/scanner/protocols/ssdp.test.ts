@@ -16,8 +16,8 @@ it('reads the location, server and identifier', () => {
   ]);
 });
 
-it('accepts LF line ends without a final empty line', () => {
-  const payload = Buffer.from('HTTP/1.1 200 OK\nLocation:http://192.0.2.1\n');
+it.each(['\n', ''])('accepts a header section that ends in %j', (terminator) => {
+  const payload = Buffer.from(`HTTP/1.1 200 OK\nLocation:http://192.0.2.1${terminator}`);
 
   expect(parseSearchResponse(payload, SENDER_IP).location).toEqual({ port: 80, path: '/' });
 });

@@ -45,8 +45,8 @@ function parseLocation(url: string, senderIp: string): DescriptionLocation | nul
 }
 
 export function parseSearchResponse(payload: Uint8Array, senderIp: string): SearchResponse {
-  // Some devices omit the empty line that ends the header section.
-  const response = parseHttpResponse(Buffer.concat([Buffer.from(payload), Buffer.from('\r\n')]));
+  // Some devices omit the line breaks that end the header section.
+  const response = parseHttpResponse(Buffer.concat([Buffer.from(payload), Buffer.from('\n\n')]));
   if (!response) return { clues: [], location: null };
 
   const { headers } = response;

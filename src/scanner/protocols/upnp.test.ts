@@ -27,6 +27,14 @@ it('accepts a byte order mark, namespace prefixes and CDATA', () => {
   expect(formatClues(clues)).toEqual(['friendlyName=TV <1>']);
 });
 
+it('decodes a description that declares ISO-8859-1', () => {
+  const xml =
+    '<?xml version="1.0" encoding="ISO-8859-1"?><root><device><friendlyName>Küche</friendlyName></device></root>';
+  const response = Buffer.concat([buildHttpResponse({}), Buffer.from(xml, 'latin1')]);
+
+  expect(formatClues(parseDescriptionResponse(response))).toEqual(['friendlyName=Küche']);
+});
+
 it.each([
   ['a DTD', { body: GATEWAY_DESCRIPTION.replace('<root', '<!DOCTYPE root []><root') }],
   ['truncated XML', { body: GATEWAY_DESCRIPTION.slice(0, -40) }],

@@ -19,26 +19,33 @@ function listLocalServers(wifi: WifiInfo): string[] {
 export async function openReverseDnsSource(context: ScanContext): Promise<EvidenceSource> {
   const servers = listLocalServers(context.wifi);
   const cluesByServerAndIp = new Map<string, Clue[]>();
+  /** Hosts whose queries have ended without a name. A late reply can still supply one. */
+  const unnamedIps = new Set<string>();
+
+  function recordPreferredName(ip: string): void {
+    const answers = servers.map((serverIp) => cluesByServerAndIp.get(`${serverIp} ${ip}`) ?? []);
+    const clues = answers.find(({ length }) => length > 0);
+    if (clues) context.registry.recordClues(ip, clues);
+    else unnamedIps.add(ip);
+  }
 
   const channel = await openUdpChannel(context, DNS_PORT, ({ ip: serverIp, payload }) => {
     const response = servers.includes(serverIp) ? parseReverseResponse(payload) : null;
-    if (response && context.registry.hasResponded(response.ip)) {
-      cluesByServerAndIp.set(`${serverIp} ${response.ip}`, response.clues);
-    }
+    if (!response || !context.registry.hasResponded(response.ip)) return;
+    cluesByServerAndIp.set(`${serverIp} ${response.ip}`, response.clues);
+    if (unnamedIps.delete(response.ip)) recordPreferredName(response.ip);
   });
 
-  async function queryServer(serverIp: string, ip: string): Promise<Clue[]> {
-    const key = `${serverIp} ${ip}`;
-    await channel.requestAnswer(serverIp, encodeReverseQuery(ip), () =>
-      cluesByServerAndIp.has(key),
+  function queryServer(serverIp: string, ip: string): Promise<void> {
+    return channel.requestAnswer(serverIp, encodeReverseQuery(ip), () =>
+      cluesByServerAndIp.has(`${serverIp} ${ip}`),
     );
-    return cluesByServerAndIp.get(key) ?? [];
   }
 
   return {
     async inspectHost(ip) {
-      const answers = await Promise.all(servers.map((serverIp) => queryServer(serverIp, ip)));
-      context.registry.recordClues(ip, answers.find((clues) => clues.length > 0) ?? []);
+      await Promise.all(servers.map((serverIp) => queryServer(serverIp, ip)));
+      recordPreferredName(ip);
     },
     close: channel.close,
   };

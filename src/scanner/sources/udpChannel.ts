@@ -33,7 +33,7 @@ export async function openUdpChannel(
 ): Promise<UdpChannel> {
   const socket = await transports.udp.openSocket((datagram) => {
     onReply({ ...datagram, payload: datagram.payload.subarray(0, MAX_DATAGRAM_BYTES) });
-    waiter.checkConditions();
+    waiter.checkConditions(datagram.ip);
   });
 
   const channel: UdpChannel = {
@@ -41,10 +41,10 @@ export async function openUdpChannel(
       if (!signal.aborted) socket.send({ ip, port, payload });
     },
     async repeatUnlessAnswered(ip, payload, isAnswered) {
-      await waiter.waitUntil(isAnswered, UDP_REPLY_TIMEOUT_MS);
+      await waiter.waitUntil(isAnswered, UDP_REPLY_TIMEOUT_MS, ip);
       for (let attempt = 1; attempt < UDP_ATTEMPT_COUNT && !isAnswered(); attempt += 1) {
         channel.sendPayload(ip, payload);
-        await waiter.waitUntil(isAnswered, UDP_REPLY_TIMEOUT_MS);
+        await waiter.waitUntil(isAnswered, UDP_REPLY_TIMEOUT_MS, ip);
       }
     },
     async requestAnswer(ip, payload, isAnswered) {

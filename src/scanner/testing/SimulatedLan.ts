@@ -11,6 +11,8 @@ const DEFAULT_LATENCY_MS = 5;
 export interface SimulatedHost {
   ip: string;
   ignoresPing?: boolean;
+  /** Echo requests before this time after the start of the scan are lost. */
+  pingLossEndMs?: number;
   latencyMs?: number;
   /** The host drops every packet until this time after the start of the scan. */
   wakeTimeMs?: number;
@@ -126,7 +128,8 @@ export class SimulatedLan {
   private getPingResult(ip, timeoutMs) {
     const host = this.listAwakeHosts().find((candidate) => candidate.ip === ip);
     const rttMs = host?.latencyMs ?? DEFAULT_LATENCY_MS;
-    if (host && !host.ignoresPing) return { outcome: 'reply', rttMs, delayMs: rttMs };
+    const isLost = this.elapsedMs < (host?.pingLossEndMs ?? 0);
+    if (host && !host.ignoresPing && !isLost) return { outcome: 'reply', rttMs, delayMs: rttMs };
 
     const isAbsent = this.hosts.every((candidate) => candidate.ip !== ip);
     return isAbsent && this.reportsUnreachable
