@@ -1,5 +1,4 @@
 import type { SqlExecutor } from '@/types/database';
-import type { Scan } from '@/types/scan';
 import type { CheckResult } from '@/types/security';
 
 import { decodeChecks } from './checkEncoding';
@@ -26,12 +25,11 @@ export async function selectObservationChecks(
 /** Returns no checks if the scan at `observedAt` was deleted. */
 export async function selectNetworkChecks(
   sql: SqlExecutor,
-  { networkId, observedAt }: Pick<Scan, 'networkId' | 'observedAt'>,
+  observedAt: number,
 ): Promise<CheckResult[]> {
   const [row] = await sql.queryRows<{ checks: string }>(
-    `SELECT network_checks AS checks FROM scans WHERE network_id = ? AND observed_at = ?
-     ORDER BY scan_key DESC LIMIT 1`,
-    [networkId, observedAt],
+    'SELECT network_checks AS checks FROM scans WHERE observed_at = ?',
+    [observedAt],
   );
   return row ? decodeChecks(row.checks) : [];
 }

@@ -1,43 +1,52 @@
 import type { SqlExecutor } from '@/types/database';
 import type { Device } from '@/types/device';
+import type { DeviceCounts } from '@/types/scanViews';
 
-interface DeviceRow {
-  id: string;
-  networkId: string;
+import { requireFound } from './requireFound';
+
+interface DeviceRow extends Pick<
+  Device,
+  'id' | 'networkId' | 'firstSeen' | 'lastSeen' | 'reviewStatus' | 'unconfirmedSince'
+> {
   primaryId: string;
   deleted: number;
-  firstSeen: number;
+  isThisPhone: number;
   attributes: string;
 }
 
-type DeviceAttributes = Omit<Device, keyof DeviceRow | 'mergedIntoDeviceId'>;
+export type DeviceAttributes = Omit<Device, keyof DeviceRow | 'mergedIntoDeviceId'>;
 
 const SELECT_DEVICES = `
   SELECT id, network_id AS networkId, primary_id AS primaryId, deleted, first_seen AS firstSeen,
-    attributes
+    last_seen AS lastSeen, review_status AS reviewStatus, unconfirmed_since AS unconfirmedSince,
+    is_this_phone AS isThisPhone, attributes
   FROM devices`;
 
-function parseDevice(row: DeviceRow): Device {
-  return {
-    id: row.id,
-    networkId: row.networkId,
-    mergedIntoDeviceId: row.primaryId === row.id ? null : row.primaryId,
-    deleted: Boolean(row.deleted),
-    firstSeen: row.firstSeen,
-    ...(JSON.parse(row.attributes) as DeviceAttributes),
-  };
+function parseDevice({ primaryId, attributes, ...columns }: DeviceRow): Device {
+  return Object.assign(JSON.parse(attributes) as DeviceAttributes, {
+    ...columns,
+    mergedIntoDeviceId: primaryId === columns.id ? null : primaryId,
+    deleted: Boolean(columns.deleted),
+    isThisPhone: Boolean(columns.isThisPhone),
+  });
 }
 
-function serializeDevice(device: Device): DeviceRow {
-  const { id, networkId, mergedIntoDeviceId, deleted, firstSeen, ...attributes } = device;
-  return {
+/** Returns the values in the column order of `upsertDevices`. */
+function serializeDevice(device: Device): unknown[] {
+  const { id, networkId, mergedIntoDeviceId, deleted, firstSeen, lastSeen, ...fields } = device;
+  const { reviewStatus, unconfirmedSince, isThisPhone, ...attributes } = fields;
+  return [
     id,
     networkId,
-    primaryId: mergedIntoDeviceId ?? id,
-    deleted: Number(deleted),
+    mergedIntoDeviceId ?? id,
+    deleted,
     firstSeen,
-    attributes: JSON.stringify(attributes),
-  };
+    lastSeen,
+    reviewStatus,
+    unconfirmedSince,
+    isThisPhone,
+    attributes,
+  ];
 }
 
 /** Returns the network's undeleted records, merged ones included. */
@@ -77,16 +86,52 @@ export async function selectLinkedDevices(
   return rows.map(parseDevice);
 }
 
+/** Returns the records of the devices that left before `firstSeen` or arrived after `lastSeen`. */
+export async function selectDevicesOutsideInterval(
+  sql: SqlExecutor,
+  { networkId, firstSeen, lastSeen }: Pick<Device, 'networkId' | 'firstSeen' | 'lastSeen'>,
+): Promise<Device[]> {
+  const rows = await sql.queryRows<DeviceRow>(
+    `${SELECT_DEVICES}
+     WHERE primary_id IN (
+       SELECT primary_id FROM devices WHERE network_id = ? AND deleted = 0
+       GROUP BY primary_id HAVING max(last_seen) < ? OR min(first_seen) > ?
+     )
+     ORDER BY device_key`,
+    [networkId, firstSeen, lastSeen],
+  );
+  return rows.map(parseDevice);
+}
+
+/** `reviewCount` is the number of devices with `needsReview`, found without parsing any record. */
+export async function selectDeviceCounts(
+  sql: SqlExecutor,
+  networkId: string,
+): Promise<DeviceCounts> {
+  const [counts] = await sql.queryRows<DeviceCounts>(
+    `SELECT count(*) AS deviceCount, count(*) FILTER (WHERE needs_review) AS reviewCount
+     FROM (
+       SELECT NOT max(is_this_phone)
+         AND (min(review_status = 'unreviewed') OR count(unconfirmed_since) > 0) AS needs_review
+       FROM devices WHERE network_id = ? AND deleted = 0 GROUP BY primary_id
+     )`,
+    [networkId],
+  );
+  return requireFound(counts, `networkId ${networkId}`);
+}
+
 export async function upsertDevices(sql: SqlExecutor, devices: Device[]): Promise<void> {
   // Without a WHERE clause, SQLite parses ON CONFLICT as the start of a join constraint.
   await sql.runStatement(
-    `INSERT INTO devices (id, network_id, primary_id, deleted, first_seen, attributes)
-     SELECT value ->> 'id', value ->> 'networkId', value ->> 'primaryId', value ->> 'deleted',
-       value ->> 'firstSeen', value ->> 'attributes'
+    `INSERT INTO devices (id, network_id, primary_id, deleted, first_seen, last_seen,
+       review_status, unconfirmed_since, is_this_phone, attributes)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+       value ->> 6, value ->> 7, value ->> 8, value -> 9
      FROM json_each(?) WHERE TRUE
      ON CONFLICT (id) DO UPDATE SET
        primary_id = excluded.primary_id, deleted = excluded.deleted,
-       first_seen = excluded.first_seen, attributes = excluded.attributes`,
+       last_seen = excluded.last_seen, review_status = excluded.review_status,
+       unconfirmed_since = excluded.unconfirmed_since, attributes = excluded.attributes`,
     [JSON.stringify(devices.map(serializeDevice))],
   );
 }

@@ -5,16 +5,17 @@ import { requireFound } from './requireFound';
 
 type NetworkColumns = Pick<Network, 'id' | 'ssid' | 'customName' | 'lastSeen'>;
 type NetworkRow = NetworkColumns & { attributes: string };
+export type NetworkAttributes = Omit<Network, keyof NetworkColumns>;
 type SubnetAlias = Pick<Network, 'id' | 'subnetCidr' | 'gatewayIp'>;
 
 /** Every table with a `network_id` column. */
-const NETWORK_CHILD_TABLES = ['subnet_aliases', 'devices', 'scans'];
+const NETWORK_CHILD_TABLES = ['subnet_aliases', 'devices', 'scans', 'tool_results'];
 
 const SELECT_NETWORKS = `
   SELECT id, ssid, custom_name AS customName, last_seen AS lastSeen, attributes FROM networks`;
 
 function parseNetwork({ attributes, ...columns }: NetworkRow): Network {
-  return { ...columns, ...(JSON.parse(attributes) as Omit<Network, keyof NetworkColumns>) };
+  return { ...columns, ...(JSON.parse(attributes) as NetworkAttributes) };
 }
 
 /** Most recently seen first. */

@@ -8,6 +8,7 @@ import type { CheckResult } from '@/types/security';
 import { encodeChecks } from './checkEncoding';
 import { createPage, PAGE_QUERY_LIMIT } from './pagination';
 import { decodePorts, type EncodedPorts, encodePorts } from './portEncoding';
+import { requireFound } from './requireFound';
 
 interface ObservationRow
   extends Omit<ObservationEntry, 'ports' | 'identityUnconfirmed'>, EncodedPorts {
@@ -18,7 +19,7 @@ const SELECT_OBSERVATIONS = `
   SELECT scans.id AS scanId, devices.id AS deviceId, ip, resolved_name AS resolvedName,
     name_source AS nameSource, vendor_clue AS vendorClue, response_method AS responseMethod,
     rtt_ms AS rttMs, match_method AS matchMethod, identity_unconfirmed AS identityUnconfirmed,
-    port_states AS portStates, port_details AS portDetails, observed_at AS observedAt,
+    port_states AS portStates, port_details AS portDetails, started_at AS observedAt,
     status AS scanStatus, trigger AS scanTrigger
   FROM observations JOIN scans USING (scan_key) JOIN devices USING (device_key)`;
 
@@ -44,6 +45,20 @@ export async function selectScanObservations(
   return rows.map(parseObservation);
 }
 
+/** Returns the scan's observation of `deviceId` or, without one, of a record merged with it. */
+export async function requireObservation(
+  sql: SqlExecutor,
+  { scanId, deviceId }: Pick<Observation, 'scanId' | 'deviceId'>,
+): Promise<ObservationEntry> {
+  const [row] = await sql.queryRows<ObservationRow>(
+    `${SELECT_OBSERVATIONS}
+     WHERE scans.id = ? AND primary_id = (SELECT primary_id FROM devices WHERE id = ?)
+     ORDER BY devices.id = ? DESC, device_key LIMIT 1`,
+    [scanId, deviceId, deviceId],
+  );
+  return parseObservation(requireFound(row, `scanId ${scanId} and deviceId ${deviceId}`));
+}
+
 /** Newest first. */
 export async function selectObservationPage(
   sql: SqlExecutor,
@@ -61,6 +76,21 @@ export async function selectObservationPage(
     [primaryId, offset],
   );
   return createPage(rows.map(parseObservation), offset);
+}
+
+/** Returns the port results of the record's observations from `unconfirmedSince` on, oldest first. */
+export async function selectUnconfirmedPorts(
+  sql: SqlExecutor,
+  deviceId: string,
+): Promise<Observation['ports'][]> {
+  const rows = await sql.queryRows<EncodedPorts>(
+    `SELECT port_states AS portStates, port_details AS portDetails
+     FROM observations JOIN scans USING (scan_key) JOIN devices USING (device_key)
+     WHERE devices.id = ? AND observed_at >= unconfirmed_since
+     GROUP BY port_states, port_details ORDER BY max(scan_key)`,
+    [deviceId],
+  );
+  return rows.map(decodePorts);
 }
 
 export async function countObservations(sql: SqlExecutor, primaryId: string): Promise<number> {

@@ -2,13 +2,23 @@ import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { Page } from '@/types/page';
 import type { Scan, ScanHint } from '@/types/scan';
 import type { ScanSummary } from '@/types/scanViews';
-import type { CheckResult } from '@/types/security';
 
-import { encodeChecks } from './checkEncoding';
 import { createPage, PAGE_QUERY_LIMIT } from './pagination';
 import { requireFound } from './requireFound';
 
 type ScanRow = Omit<ScanSummary, 'hints'> & { hints: string };
+
+interface ScanQuery {
+  networkId?: string;
+  offset: number;
+}
+
+/** The observations beyond each device's first. CROSS JOIN makes SQLite read only merged devices. */
+const REPEATED_OBSERVATION_COUNT = `
+  SELECT count(*) - count(DISTINCT primary_id)
+  FROM devices CROSS JOIN observations USING (device_key)
+  WHERE scan_key = scans.scan_key
+    AND primary_id IN (SELECT primary_id FROM devices WHERE primary_id != id)`;
 
 async function queryScans(
   sql: SqlExecutor,
@@ -16,14 +26,14 @@ async function queryScans(
   parameters: SqlValue[],
 ): Promise<ScanSummary[]> {
   const rows = await sql.queryRows<ScanRow>(
-    `SELECT id, network_id AS networkId, started_at AS startedAt, observed_at AS observedAt,
+    `SELECT id, network_id AS networkId, subnet_cidr AS subnetCidr, gateway_ip AS gatewayIp,
+       observation_count AS observationCount, started_at AS startedAt, observed_at AS observedAt,
        ended_at AS endedAt, trigger, status, failure_reason AS failureReason, hints,
        hosts_probed AS hostsProbed, hosts_total AS hostsTotal, score, checks_run AS checksRun,
        checks_failed AS checksFailed, checks_warned AS checksWarned,
        checks_inconclusive AS checksInconclusive, rules_version AS rulesVersion,
        (SELECT coalesce(custom_name, ssid) FROM networks WHERE id = scans.network_id) AS networkName,
-       (SELECT count(DISTINCT primary_id) FROM observations JOIN devices USING (device_key)
-        WHERE scan_key = scans.scan_key) AS deviceCount,
+       observation_count - (${REPEATED_OBSERVATION_COUNT}) AS deviceCount,
        (SELECT count(DISTINCT primary_id) FROM visible_change_events
         WHERE scan_key = scans.scan_key AND kind = 'added') AS newDeviceCount
      FROM scans ${clauses}`,
@@ -37,30 +47,38 @@ export async function selectScan(sql: SqlExecutor, scanId: string): Promise<Scan
   return scan ?? null;
 }
 
+export function selectScans(sql: SqlExecutor, scanIds: string[]): Promise<ScanSummary[]> {
+  return queryScans(sql, 'WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(scanIds)]);
+}
+
 export async function requireScan(sql: SqlExecutor, scanId: string): Promise<ScanSummary> {
   return requireFound(await selectScan(sql, scanId), `scanId ${scanId}`);
 }
 
-/** Newest first. Without `networkId`, the page has the scans of all networks. */
+/** Without `networkId`, returns the scans of all networks. */
+function queryNewestScans(
+  sql: SqlExecutor,
+  { networkId, offset }: ScanQuery,
+  limit: number,
+): Promise<ScanSummary[]> {
+  const clauses = 'ORDER BY scan_key DESC LIMIT ? OFFSET ?';
+  return networkId === undefined
+    ? queryScans(sql, clauses, [limit, offset])
+    : queryScans(sql, `WHERE network_id = ? ${clauses}`, [networkId, limit, offset]);
+}
+
 export async function selectScanPage(
   sql: SqlExecutor,
-  { networkId, offset }: { networkId?: string; offset: number },
+  query: ScanQuery,
 ): Promise<Page<ScanSummary>> {
-  const pageClauses = `ORDER BY scan_key DESC LIMIT ${PAGE_QUERY_LIMIT} OFFSET ?`;
-  const scans =
-    networkId === undefined
-      ? await queryScans(sql, pageClauses, [offset])
-      : await queryScans(sql, `WHERE network_id = ? ${pageClauses}`, [networkId, offset]);
-  return createPage(scans, offset);
+  return createPage(await queryNewestScans(sql, query, PAGE_QUERY_LIMIT), query.offset);
 }
 
 export async function selectLatestScan(
   sql: SqlExecutor,
-  networkId: string,
+  networkId?: string,
 ): Promise<ScanSummary | null> {
-  const [scan] = await queryScans(sql, 'WHERE network_id = ? ORDER BY scan_key DESC LIMIT 1', [
-    networkId,
-  ]);
+  const [scan] = await queryNewestScans(sql, { networkId, offset: 0 }, 1);
   return scan ?? null;
 }
 
@@ -90,44 +108,8 @@ export async function selectNextCompletedScan(
   return nextScan ?? null;
 }
 
-export async function upsertScan(
-  sql: SqlExecutor,
-  scan: Scan,
-  networkChecks: CheckResult[],
-): Promise<void> {
-  await sql.runStatement(
-    `INSERT INTO scans (id, network_id, started_at, observed_at, ended_at, trigger, status,
-       failure_reason, hints, hosts_probed, hosts_total, score, checks_run, checks_failed,
-       checks_warned, checks_inconclusive, rules_version, network_checks)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET
-       ended_at = excluded.ended_at, status = excluded.status,
-       failure_reason = excluded.failure_reason, hints = excluded.hints,
-       hosts_probed = excluded.hosts_probed, score = excluded.score,
-       checks_run = excluded.checks_run, checks_failed = excluded.checks_failed,
-       checks_warned = excluded.checks_warned, checks_inconclusive = excluded.checks_inconclusive,
-       network_checks = excluded.network_checks`,
-    [
-      scan.id,
-      scan.networkId,
-      scan.startedAt,
-      scan.observedAt,
-      scan.endedAt,
-      scan.trigger,
-      scan.status,
-      scan.failureReason,
-      JSON.stringify(scan.hints),
-      scan.hostsProbed,
-      scan.hostsTotal,
-      scan.score,
-      scan.checksRun,
-      scan.checksFailed,
-      scan.checksWarned,
-      scan.checksInconclusive,
-      scan.rulesVersion,
-      encodeChecks(networkChecks),
-    ],
-  );
+export function selectRunningScans(sql: SqlExecutor): Promise<Pick<Scan, 'id' | 'trigger'>[]> {
+  return sql.queryRows(`SELECT id, trigger FROM scans WHERE status = 'running'`);
 }
 
 export async function markScansInterrupted(

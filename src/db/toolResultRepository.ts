@@ -58,14 +58,3 @@ export async function insertToolResult(sql: SqlExecutor, result: ToolResult): Pr
 export async function deleteToolResultRow(sql: SqlExecutor, resultId: string): Promise<void> {
   await sql.runStatement('DELETE FROM tool_results WHERE id = ?', [resultId]);
 }
-
-export async function moveToolResults(
-  sql: SqlExecutor,
-  sourceNetworkId: string,
-  targetNetworkId: string,
-): Promise<void> {
-  await sql.runStatement('UPDATE tool_results SET network_id = ? WHERE network_id = ?', [
-    targetNetworkId,
-    sourceNetworkId,
-  ]);
-}

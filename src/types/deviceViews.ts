@@ -83,6 +83,7 @@ export interface DeviceDetail extends DeviceSummary {
 }
 
 export interface ObservationEntry extends Observation {
+  /** The scan's `startedAt`, which History shows too. */
   observedAt: number;
   scanStatus: ScanStatus;
   scanTrigger: ScanTrigger;

@@ -10,8 +10,10 @@ export interface Network {
   customName: string | null;
   firstSeen: number;
   lastSeen: number;
-  /** Start time of the first completed scan. Devices first seen up to then are not new. */
+  /** `observedAt` of the first completed scan. Devices first seen up to then are not new. */
   firstCompletedScanAt: number | null;
+  /** `observedAt` of the latest completed scan. Devices last seen before then are absent. */
+  lastCompletedScanAt: number | null;
   /** MAC addresses, identifiers and hostnames that two hosts reported in one scan. */
   sharedValues: string[];
   isMonitored: boolean;

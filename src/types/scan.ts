@@ -25,6 +25,9 @@ export type ScanHint =
 export interface Scan extends ScoreSummary {
   id: string;
   networkId: string;
+  /** The scanned subnet and its gateway. Those of the network change when it is merged. */
+  subnetCidr: string;
+  gatewayIp: string | null;
   startedAt: number;
   /**
    * The time of the scan's observations, which increases strictly from scan to scan. It equals
@@ -36,6 +39,7 @@ export interface Scan extends ScoreSummary {
   status: ScanStatus;
   failureReason: ScanFailureReason | null;
   hints: ScanHint[];
+  observationCount: number;
   hostsProbed: number;
   hostsTotal: number;
   /** The version of the rules that scored the scan. A saved scan is never scored again. */

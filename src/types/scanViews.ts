@@ -2,10 +2,12 @@ import type { DeviceSummary } from './deviceViews';
 import type { Network } from './network';
 import type { Change, Observation, Scan } from './scan';
 
-export interface NetworkSummary extends Network {
+export interface DeviceCounts {
   deviceCount: number;
   reviewCount: number;
 }
+
+export interface NetworkSummary extends Network, DeviceCounts {}
 
 export interface ScanSummary extends Scan {
   /** `customName`, else `ssid`, else null. */

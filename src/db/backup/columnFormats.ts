@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { decodeChecks } from '@/db/checkEncoding';
+import { REVIEW_STATUSES } from '@/types/device';
 import type { ResponseMethod } from '@/types/probe';
 import type {
   ChangeKind,
@@ -9,7 +10,6 @@ import type {
   ScanStatus,
   ScanTrigger,
 } from '@/types/scan';
-import { toolMeasurementSchema } from '@/types/toolResult';
 import type { ConnectionType } from '@/types/wifi';
 
 import {
@@ -46,7 +46,12 @@ const checksSchema = createJsonSchema(
 /** The schema of each column that holds an enum or JSON, by table name and SQL expression. */
 export const COLUMN_FORMATS: Record<string, Record<string, z.ZodType>> = {
   networks: { attributes: createJsonSchema(networkAttributesSchema) },
-  devices: { attributes: createJsonSchema(deviceAttributesSchema) },
+  devices: {
+    review_status: z.enum(REVIEW_STATUSES),
+    attributes: createJsonSchema(deviceAttributesSchema),
+    // A record that links to a merged record would belong to no device.
+    'primary_id IN (SELECT id FROM devices WHERE primary_id = id)': z.literal(1),
+  },
   scans: {
     trigger: z.toZod<ScanTrigger>()(z.enum(['manual', 'background'])),
     status: z.toZod<ScanStatus>()(z.enum(['running', 'completed', 'cancelled', 'failed'])),
@@ -73,10 +78,8 @@ export const COLUMN_FORMATS: Record<string, Record<string, z.ZodType>> = {
       z.enum(['added', 'missing', 'renamed', 'ipChanged', 'portOpened', 'portClosed']),
     ),
   },
+  // toolResultRepository omits an unreadable payload, so one must not block a restore.
   tool_results: {
     connection_type: z.toZod<ConnectionType>()(z.enum(['wifi', 'cellular', 'other', 'none'])),
-    "json_object('kind', kind, 'payload', json(payload))": createJsonSchema(toolMeasurementSchema),
-    // SQLite's json() also accepts JSON5, which JSON.parse does not.
-    'json_valid(payload)': z.literal(1),
   },
 };

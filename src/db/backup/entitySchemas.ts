@@ -1,9 +1,10 @@
 // `toZod` fails to compile when a schema differs from its type, so no valid backup is rejected.
 import { z } from 'zod';
 
-import { type Device, type MatchMethod, REVIEW_STATUSES } from '@/types/device';
+import type { DeviceAttributes } from '@/db/deviceRepository';
+import type { NetworkAttributes } from '@/db/networkRepository';
+import type { MatchMethod } from '@/types/device';
 import { DEVICE_TYPES } from '@/types/identification';
-import type { Network } from '@/types/network';
 
 /** `Intl.DateTimeFormat` throws for a time beyond this value. */
 export const MAX_TIME = 8.64e15;
@@ -48,7 +49,6 @@ const clueSchema = z.object({
 });
 
 const observedFields = {
-  lastSeen: timeSchema,
   macAddress: z.string().nullable(),
   lastKnownName: z.string().nullable(),
   nameIsHistorical: z.boolean(),
@@ -68,25 +68,19 @@ const observedFields = {
   matchMethod: matchMethodSchema,
 };
 
-type DeviceColumn = 'id' | 'networkId' | 'mergedIntoDeviceId' | 'deleted' | 'firstSeen';
-type NetworkColumn = 'id' | 'ssid' | 'customName' | 'lastSeen';
-
-export const deviceAttributesSchema = z.toZod<Omit<Device, DeviceColumn>>()(
+export const deviceAttributesSchema = z.toZod<DeviceAttributes>()(
   z.object({
     ...observedFields,
     customName: z.string().nullable(),
-    reviewStatus: z.enum(REVIEW_STATUSES),
     note: z.string(),
     customType: z.enum(DEVICE_TYPES).nullable(),
-    isThisPhone: z.boolean(),
-    unconfirmedSince: timeSchema.nullable(),
-    confirmedState: z.object(observedFields).nullable(),
+    confirmedState: z.object({ ...observedFields, lastSeen: timeSchema }).nullable(),
     isIdentityAnswered: z.boolean(),
     inLastCompletedScan: z.boolean(),
   }),
 );
 
-export const networkAttributesSchema = z.toZod<Omit<Network, NetworkColumn>>()(
+export const networkAttributesSchema = z.toZod<NetworkAttributes>()(
   z.object({
     bssid: z.string().nullable(),
     knownBssids: z.array(z.string()),
@@ -95,6 +89,7 @@ export const networkAttributesSchema = z.toZod<Omit<Network, NetworkColumn>>()(
     subnetCidr: z.cidrv4(),
     firstSeen: timeSchema,
     firstCompletedScanAt: timeSchema.nullable(),
+    lastCompletedScanAt: timeSchema.nullable(),
     sharedValues: z.array(z.string()),
     isMonitored: z.boolean(),
   }),

@@ -1,7 +1,7 @@
 /**
  * `id` is an entity's UUID. Rows that every scan adds refer to the smaller integer keys instead.
  * `scan_key` also orders the scans, which a timestamp cannot do after a clock change.
- * `attributes` is a JSON object with the fields of the entity that no query filters or sorts by.
+ * `attributes` is a JSON object with the remaining fields of the entity.
  */
 export const INITIAL_SCHEMA = `
   CREATE TABLE networks (
@@ -28,15 +28,22 @@ export const INITIAL_SCHEMA = `
     primary_id TEXT NOT NULL REFERENCES devices (id),
     deleted INTEGER NOT NULL,
     first_seen INTEGER NOT NULL,
+    last_seen INTEGER NOT NULL,
+    review_status TEXT NOT NULL,
+    unconfirmed_since INTEGER,
+    is_this_phone INTEGER NOT NULL,
     attributes TEXT NOT NULL
   );
   CREATE INDEX devices_by_network ON devices (network_id, deleted);
   CREATE INDEX devices_by_primary ON devices (primary_id);
+  CREATE INDEX merged_devices ON devices (primary_id, id) WHERE primary_id != id;
 
   CREATE TABLE scans (
     scan_key INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
     network_id TEXT NOT NULL REFERENCES networks ON DELETE CASCADE,
+    subnet_cidr TEXT NOT NULL,
+    gateway_ip TEXT,
     started_at INTEGER NOT NULL,
     observed_at INTEGER NOT NULL,
     ended_at INTEGER,
@@ -44,6 +51,7 @@ export const INITIAL_SCHEMA = `
     status TEXT NOT NULL,
     failure_reason TEXT,
     hints TEXT NOT NULL,
+    observation_count INTEGER NOT NULL,
     hosts_probed INTEGER NOT NULL,
     hosts_total INTEGER NOT NULL,
     score INTEGER,
@@ -56,6 +64,7 @@ export const INITIAL_SCHEMA = `
   );
   CREATE INDEX scans_by_network ON scans (network_id);
   CREATE INDEX scans_by_time ON scans (started_at);
+  CREATE INDEX scans_by_observation_time ON scans (observed_at);
   CREATE INDEX running_scans ON scans (status) WHERE status = 'running';
 
   CREATE TABLE observations (

@@ -11,11 +11,12 @@ const ADDRESS_TIMEOUT_MS = 7 * DAY_MS;
 
 interface AddressContext {
   lastHolders: ReadonlySet<Device>;
-  observedAt: number;
+  clockTime: number;
 }
 
-function wasSeenSince(device: Device, time: number): boolean {
-  return device.inLastCompletedScan || device.lastSeen >= time;
+/** `lastSeen` is ahead of `clockTime` after the clock was set back, and then proves no recency. */
+function wasSeenWithin(device: Device, clockTime: number, timeoutMs: number): boolean {
+  return device.inLastCompletedScan || Math.abs(clockTime - device.lastSeen) <= timeoutMs;
 }
 
 function isContradicted(host: Evidence, device: Evidence): boolean {
@@ -36,7 +37,7 @@ export function hasValidAnswer(device: Device): boolean {
   return device.isIdentityAnswered && device.inLastCompletedScan;
 }
 
-export function createIpAndHostnameRule({ lastHolders, observedAt }: AddressContext): MatchRule {
+export function createIpAndHostnameRule({ lastHolders, clockTime }: AddressContext): MatchRule {
   return {
     method: 'ipAndHostname',
     listKeys: ({ ip }) => [ip],
@@ -46,7 +47,7 @@ export function createIpAndHostnameRule({ lastHolders, observedAt }: AddressCont
       if (hostnameMatch === 'selfReported') return 'confirmed';
 
       if (!lastHolders.has(device)) return 'rejected';
-      if (!wasSeenSince(device, observedAt - WEAK_HOSTNAME_TIMEOUT_MS)) return 'rejected';
+      if (!wasSeenWithin(device, clockTime, WEAK_HOSTNAME_TIMEOUT_MS)) return 'rejected';
       if (hostnameMatch === 'generic' && device.unconfirmedSince !== null) return 'unconfirmed';
       return hasChangedIdentity(host.evidence, evidence) ? 'unconfirmed' : 'confirmed';
     },
@@ -74,14 +75,14 @@ export function createNewLeaseRule(devices: Device[]): MatchRule {
   };
 }
 
-export function createIpRule({ lastHolders, observedAt }: AddressContext): MatchRule {
+export function createIpRule({ lastHolders, clockTime }: AddressContext): MatchRule {
   return {
     method: 'ip',
     listKeys: ({ ip }) => [ip],
     evaluatePair(host, { device, evidence }) {
       const isPossible =
         lastHolders.has(device) &&
-        wasSeenSince(device, observedAt - ADDRESS_TIMEOUT_MS) &&
+        wasSeenWithin(device, clockTime, ADDRESS_TIMEOUT_MS) &&
         !isContradicted(host.evidence, evidence) &&
         // Unconfirmed clues can block too: one answer must not cover two different hosts.
         !hasConflict(host.evidence, extractEvidence(device.clues));

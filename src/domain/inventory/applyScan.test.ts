@@ -63,6 +63,30 @@ describe('applyScan', () => {
     expect(inventory.getDevice(id).ipHistory).toHaveLength(30);
   });
 
+  it("discards an unconfirmed host's ports when the device is recognized again", () => {
+    const inventory = new MemoryInventory();
+    const [{ ports }] = inventory.recordScan({ ip: IP_A, hostname: 'nas', openPorts: [445] });
+    inventory.recordScan({ ip: IP_A, openPorts: [23] });
+
+    const [device] = inventory.recordScan({
+      ip: IP_B,
+      hostname: 'nas',
+      otherPortState: 'inconclusive',
+    });
+
+    expect(device.ports).toEqual(ports);
+  });
+
+  it('keeps the 1,000 most recently shared values', () => {
+    const inventory = new MemoryInventory();
+    inventory.network.sharedValues = Array.from({ length: 1000 }, (_, index) => `udn-${index}`);
+
+    inventory.recordScan(...[IP_A, IP_B].map((ip) => ({ ip, stableId: 'udn-0', hostname: 'nas' })));
+
+    const { sharedValues } = inventory.network;
+    expect([sharedValues[0], ...sharedValues.slice(-2)]).toEqual(['udn-2', 'nas', 'udn-0']);
+  });
+
   it('does not let a rotating UDN evict the clues of a silent source', () => {
     const { inventory, id } = setUpTrustedDevice({ hostname: 'nas', macAddress: GLOBAL_MAC });
 

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { difference, pick } from 'es-toolkit';
 
 import { compareIps } from '@/domain/network/ipAddress';
 import { type Device, OBSERVED_FIELDS, type ObservedState } from '@/types/device';
@@ -14,12 +14,16 @@ import { matchDevices } from './matchDevices';
 import { observeHost } from './observeHost';
 import { findSharedValues } from './sharedValues';
 
+const MAX_SHARED_VALUES = 1000;
+
 interface ApplyScanInput {
   network: Network;
   /** The network's undeleted records that are free to match, merged ones included. */
   devices: Device[];
   hosts: DiscoveredHost[];
   observedAt: number;
+  /** Measures the matching timeouts. Defaults to `observedAt`. */
+  clockTime?: number;
   createId: () => string;
 }
 
@@ -53,13 +57,11 @@ function updateDevice(match: DeviceMatch, state: ObservedState): Device {
 
 /** Matches `hosts` to `devices` and returns what the scan adds to the inventory. */
 export function applyScan(input: ApplyScanInput): ApplyScanResult {
-  const { network, devices, observedAt, createId } = input;
+  const { network, devices, observedAt, clockTime = observedAt, createId } = input;
   const hosts = [...input.hosts].sort((left, right) => compareIps(left.ip, right.ip));
-  const sharedValues = new Set([
-    ...network.sharedValues,
-    ...findSharedValues(hosts.map((host) => extractEvidence(host.clues))),
-  ]);
-  const matches = matchDevices({ hosts, devices, sharedValues, observedAt });
+  const scanValues = findSharedValues(hosts.map((host) => extractEvidence(host.clues)));
+  const sharedValues = new Set([...difference(network.sharedValues, scanValues), ...scanValues]);
+  const matches = matchDevices({ hosts, devices, sharedValues, clockTime });
   const context = { gatewayIp: network.gatewayIp, sharedValues, observedAt };
 
   const results = hosts.map((host) => {
@@ -77,7 +79,7 @@ export function applyScan(input: ApplyScanInput): ApplyScanResult {
     return { device, observation: { ...observation, deviceId: device.id } };
   });
   return {
-    network: { ...network, sharedValues: [...sharedValues] },
+    network: { ...network, sharedValues: [...sharedValues].slice(-MAX_SHARED_VALUES) },
     observedDevices: results.map(({ device }) => device),
     observations: results.map(({ observation }) => observation),
   };

@@ -56,7 +56,7 @@ describe('combineDevices', () => {
     });
   });
 
-  it("prefers the primary's user fields and falls back to a merged name or note", () => {
+  it("prefers the primary's user fields and falls back to a merged record's", () => {
     const [primary, merged] = new MemoryInventory().recordScan(WIRED, WIRELESS);
 
     const device = combineDevices({ ...primary, note: 'Dock' }, [{ ...merged, ...USER_FIELDS }]);
@@ -64,7 +64,7 @@ describe('combineDevices', () => {
     expect(device).toMatchObject({
       customName: USER_FIELDS.customName,
       note: 'Dock',
-      reviewStatus: 'unreviewed',
+      reviewStatus: USER_FIELDS.reviewStatus,
     });
   });
 

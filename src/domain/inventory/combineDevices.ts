@@ -35,6 +35,10 @@ function combinePorts(records: Device[]): PortProbeResult[] {
   return uniqBy(results, ({ port }) => port);
 }
 
+function isReviewed(record: Device): boolean {
+  return record.reviewStatus !== 'unreviewed';
+}
+
 /** Returns the one device that screens show for `primary` and the records merged into it. */
 export function combineDevices(primary: Device, mergedRecords: Device[]): Device {
   if (mergedRecords.length === 0) return primary;
@@ -57,6 +61,7 @@ export function combineDevices(primary: Device, mergedRecords: Device[]): Device
     customName: records.find((record) => record.customName !== null)?.customName ?? null,
     customType: records.find((record) => record.customType !== null)?.customType ?? null,
     note: records.find((record) => record.note !== '')?.note ?? '',
+    reviewStatus: (records.find(isReviewed) ?? primary).reviewStatus,
     firstSeen: Math.min(...records.map((record) => record.firstSeen)),
     lastSeen: latest.lastSeen,
     lastKnownName: named?.lastKnownName ?? null,

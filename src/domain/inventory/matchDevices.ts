@@ -17,13 +17,13 @@ interface MatchDevicesInput {
   devices: Device[];
   /** The network's shared values, including those of this scan. */
   sharedValues: ReadonlySet<string>;
-  observedAt: number;
+  clockTime: number;
 }
 
 /** Returns matches by host address. A host without a match is a new device. */
 export function matchDevices(input: MatchDevicesInput): Map<string, DeviceMatch> {
-  const { hosts, devices, sharedValues, observedAt } = input;
-  const addressContext = { lastHolders: findLastHolders(devices), observedAt };
+  const { hosts, devices, sharedValues, clockTime } = input;
+  const addressContext = { lastHolders: findLastHolders(devices), clockTime };
   const rules = [
     THIS_PHONE_RULE,
     MAC_RULE,

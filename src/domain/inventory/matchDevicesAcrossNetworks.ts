@@ -10,12 +10,14 @@ import { findSharedValues } from './sharedValues';
 export function matchDevicesAcrossNetworks(
   devices: Device[],
   knownDevices: Device[],
+  storedSharedValues: string[] = [],
 ): { deviceId: string; knownDeviceId: string }[] {
-  const sharedValues = new Set(
-    [devices, knownDevices].flatMap((records) =>
+  const sharedValues = new Set([
+    ...storedSharedValues,
+    ...[devices, knownDevices].flatMap((records) =>
       findSharedValues(groupPortableClues(records).map((clues) => extractEvidence(clues))),
     ),
-  );
+  ]);
   const listCandidates = (records: Device[]) =>
     records
       .filter((device) => !device.deleted)

@@ -1,14 +1,13 @@
-import { sortBy, uniqBy } from 'es-toolkit';
-
 import { findVendorClue } from '@/domain/identification/findVendorClue';
 import type { Clue } from '@/types/clue';
-import type { AddressInterval, DeviceClue, ObservedState } from '@/types/device';
-import type { DiscoveredHost, PortProbeResult } from '@/types/probe';
+import type { AddressInterval, ObservedState } from '@/types/device';
+import type { DiscoveredHost } from '@/types/probe';
 import type { Observation } from '@/types/scan';
 
 import type { DeviceMatch } from './assignMatches';
-import { isIdentifierClue, isValidClue, listConfirmedClues, mergeClues } from './clues';
+import { isIdentifierClue, isValidClue, mergeClues } from './clues';
 import { describeDevice } from './describeDevice';
+import { mergePorts } from './mergePorts';
 import { type SelectedName, selectName, selectStoredName } from './names';
 
 const MAX_ADDRESS_INTERVALS = 30;
@@ -30,23 +29,20 @@ function removeSharedClues<Item extends Clue>(
   return clues.filter((clue) => !isShared(clue) && !(hasSharedMac && clue.kind === 'vendor'));
 }
 
-/** Unconfirmed clues can be another host's, so a confirmed match or a new address discards them. */
-function listStoredClues(match: DeviceMatch | undefined, ip: string): DeviceClue[] {
-  if (!match) return [];
+/** Unconfirmed results can be another host's, so a confirmed match or a new address discards them. */
+function selectStoredState(
+  match: DeviceMatch | undefined,
+  ip: string,
+): Pick<ObservedState, 'clues' | 'ports'> {
+  if (!match) return { clues: [], ports: [] };
   const { device, isConfirmed } = match;
-  return isConfirmed || device.ip !== ip ? listConfirmedClues(device) : device.clues;
+  return isConfirmed || device.ip !== ip ? (device.confirmedState ?? device) : device;
 }
 
 function extendIpHistory(history: AddressInterval[], ip: string, time: number): AddressInterval[] {
   const [latest, ...earlier] = history;
   if (latest?.ip === ip) return [{ ...latest, lastSeen: time }, ...earlier];
   return [{ ip, firstSeen: time, lastSeen: time }, ...history].slice(0, MAX_ADDRESS_INTERVALS);
-}
-
-function mergePorts(stored: PortProbeResult[], probed: PortProbeResult[]): PortProbeResult[] {
-  const conclusive = probed.filter(({ state }) => state !== 'inconclusive');
-  const latestResults = uniqBy([...conclusive, ...stored, ...probed], ({ port }) => port);
-  return sortBy(latestResults, ['port']);
 }
 
 /**
@@ -75,12 +71,13 @@ export function observeHost(
   const hostClues = removeSharedClues(host.clues.filter(isValidClue), sharedValues);
   const vendorClue = findVendorClue(hostClues);
   const reportedClues = vendorClue ? [...hostClues, vendorClue] : hostClues;
-  const storedClues = removeSharedClues(listStoredClues(match, ip), sharedValues);
+  const stored = selectStoredState(match, ip);
+  const storedClues = removeSharedClues(stored.clues, sharedValues);
   const clues = mergeClues(storedClues, reportedClues, { observedAt, isConfirmed });
 
   const displayed = selectStoredName(clues, storedClues);
   const resolved = resolveName(selectName(hostClues), displayed, isConfirmed);
-  const ports = mergePorts(match?.device.ports ?? [], host.ports);
+  const ports = mergePorts(stored.ports, host.ports);
   const isGateway = ip === gatewayIp;
   return {
     state: {

@@ -1,8 +1,10 @@
 import type { Device, SeenInterval } from '@/types/device';
+import type { PortProbeResult } from '@/types/probe';
 
 import { isNameClue, listCurrentClues } from './clues';
 import { createDevice } from './createDevice';
 import { describeDevice } from './describeDevice';
+import { mergePorts } from './mergePorts';
 import { selectName } from './names';
 
 function clipIntervals<Item extends SeenInterval>(items: Item[], startTime: number): Item[] {
@@ -34,15 +36,20 @@ function createSplitDevice(device: Device, id: string, firstSeen: number): Devic
   return { ...created, isIdentityAnswered: true, inLastCompletedScan: device.inLastCompletedScan };
 }
 
-/** Moves what was observed from `device.unconfirmedSince` on to a new unreviewed device. */
+/**
+ * Moves what was observed from `device.unconfirmedSince` on to a new unreviewed device.
+ * `observedPorts` has the results of those observations that still exist, oldest first.
+ */
 export function splitDevice(
   device: Device,
   newDeviceId: string,
+  observedPorts: PortProbeResult[][] = [],
 ): { original: Device; created: Device } {
   const { unconfirmedSince, confirmedState } = device;
   if (unconfirmedSince === null || confirmedState === null) {
     throw new RangeError(`device ${device.id} has no unconfirmed observations to split`);
   }
+  const ports = observedPorts.length > 0 ? observedPorts.reduce(mergePorts) : device.ports;
   return {
     original: {
       ...device,
@@ -51,6 +58,6 @@ export function splitDevice(
       confirmedState: null,
       inLastCompletedScan: false,
     },
-    created: createSplitDevice(device, newDeviceId, unconfirmedSince),
+    created: createSplitDevice({ ...device, ports }, newDeviceId, unconfirmedSince),
   };
 }

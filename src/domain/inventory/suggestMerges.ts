@@ -19,8 +19,7 @@ function listNames(evidence: Evidence): string[] {
   return listValues([...evidence.friendlyNames, ...listHostnames(evidence)]);
 }
 
-function findReason(device: Device, other: Device): Reason | null {
-  const evidence = extractEvidence(device.clues);
+function findReason(device: Device, evidence: Evidence, other: Device): Reason | null {
   const otherEvidence = extractEvidence(other.clues);
   if (hasModelConflict(evidence, otherEvidence)) return null;
   if (intersection(listNames(evidence), listNames(otherEvidence)).length > 0) return 'sameName';
@@ -40,9 +39,10 @@ export function suggestMerges(
 ): { deviceId: string; reason: Reason }[] {
   if (!isMergeable(device)) return [];
 
+  const evidence = extractEvidence(device.clues);
   const candidates = others.filter((other) => isMergeable(other) && getGapMs(device, other) > 0);
   const suggestions = sortBy(candidates, [(other) => getGapMs(device, other)]).flatMap((other) => {
-    const reason = findReason(device, other);
+    const reason = findReason(device, evidence, other);
     return reason ? [{ deviceId: other.id, reason }] : [];
   });
   const rankedSuggestions = sortBy(suggestions, [({ reason }) => Number(reason !== 'sameName')]);

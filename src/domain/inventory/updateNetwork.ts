@@ -35,6 +35,7 @@ export function updateNetwork({
     firstSeen: observedAt,
     lastSeen: observedAt,
     firstCompletedScanAt: null,
+    lastCompletedScanAt: null,
     sharedValues: [],
     isMonitored: false,
   };

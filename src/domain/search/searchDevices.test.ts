@@ -73,3 +73,20 @@ it.each(['192.168', '21.68', '68', 'abbc', 'bb'])(
     expect(isMatch({ macAddress: 'aa:bb:cc:19:21:68' }, query)).toBe(false);
   },
 );
+
+it.each([
+  ['تِلْفَاز', 'تلفاز'],
+  ['هاتف أحمد', 'احمد'],
+  ['Plug 41', '٤١'],
+  ['Plug 41', '۴۱'],
+  ['TV 2', 'ＴＶ ２'],
+  ['ΟΔΟΣΤΡΩΜΑ', 'ΟΔΟΣ'],
+  ['Den ❤', '❤️'],
+  ['Den TV', '\u202aden\u202c'],
+])('finds the name %j by %j', (customName, query) => {
+  expect(isMatch({ customName }, query)).toBe(true);
+});
+
+it.each(['📺', 'احمد', 'が'])('does not find an unrelated name by %j', (query) => {
+  expect(isMatch({ customName: 'Den か' }, query)).toBe(false);
+});

@@ -1,19 +1,13 @@
-import { deburr } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import { formatDeviceName } from '@/i18n/deviceText';
 import type { InventoryEntry } from '@/types/deviceViews';
 
+import { normalizeSearchText } from './normalizeSearchText';
 import { parseMacFragment } from './parseMacFragment';
 
 // Entries are immutable, so each one is normalized once and not on every keystroke.
 const searchTextCache = new WeakMap<InventoryEntry, string>();
-
-function normalizeText(text: string): string {
-  return deburr(text.toLowerCase())
-    .replace(/[‘’ʼ`´]/g, "'")
-    .replace(/[“”„]/g, '"')
-    .replace(/[-_–—]/g, ' ');
-}
 
 function buildSearchText(entry: InventoryEntry): string {
   const values = [
@@ -27,7 +21,7 @@ function buildSearchText(entry: InventoryEntry): string {
     entry.model,
     entry.note,
   ];
-  return normalizeText(values.join('\n'));
+  return normalizeSearchText(uniq(values).join('\n'));
 }
 
 function getSearchText(entry: InventoryEntry): string {
@@ -46,7 +40,7 @@ export function searchDevices(entries: InventoryEntry[], query: string): Invento
   if (words.length === 0) return entries;
 
   const terms = words.map((word) => ({
-    text: normalizeText(word).trim(),
+    text: normalizeSearchText(word).trim(),
     macFragment: parseMacFragment(word),
   }));
   const spaceSeparatedMacFragment = parseMacFragment(words.join(':'));

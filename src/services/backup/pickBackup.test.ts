@@ -108,9 +108,15 @@ it.each([
   "UPDATE scans SET status = 'paused'",
   "UPDATE observations SET port_details = 'null'",
   `UPDATE observations SET checks = '[[999,0,1,0,[],""]]'`,
-  "UPDATE tool_results SET payload = '{}'",
+  'UPDATE devices SET primary_id = (SELECT min(id) FROM devices AS other WHERE id != devices.id)',
 ])('rejects a file as corrupt after %s', async (script) => {
   await editBackup(script);
 
   await expectRejection('corrupt');
+});
+
+it('accepts a file with an unreadable tool result, which History omits', async () => {
+  await editBackup("UPDATE tool_results SET payload = '{}'");
+
+  expect(await pickBackup(services)).toMatchObject({ kind: 'validated' });
 });

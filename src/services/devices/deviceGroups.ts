@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
-import { selectLinkedDevices, selectNetworkDevices } from '@/db/deviceRepository';
+import { selectLinkedDevices } from '@/db/deviceRepository';
 import { requireFound } from '@/db/requireFound';
 import { combineDevices } from '@/domain/inventory/combineDevices';
 import type { SqlExecutor } from '@/types/database';
@@ -30,13 +30,6 @@ export function hasRecord({ records }: DeviceGroup, deviceId: string): boolean {
 /** Links every record directly to `primaryId`, so that merges never form a chain. */
 export function linkRecords({ records }: DeviceGroup, primaryId: string): Device[] {
   return records.map((record) => ({ ...record, mergedIntoDeviceId: primaryId }));
-}
-
-export async function loadNetworkGroups(
-  sql: SqlExecutor,
-  networkId: string,
-): Promise<DeviceGroup[]> {
-  return groupDevices(await selectNetworkDevices(sql, networkId));
 }
 
 /** `deviceId` can be the id of any of the group's records. A deleted device is `notFound`. */

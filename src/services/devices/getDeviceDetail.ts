@@ -1,3 +1,4 @@
+import { selectDevicesOutsideInterval } from '@/db/deviceRepository';
 import { requireNetwork } from '@/db/networkRepository';
 import { countObservations, selectPresence } from '@/db/observationRepository';
 import { identifyDevice } from '@/domain/identification/identifyDevice';
@@ -11,7 +12,7 @@ import type { DeviceDetail, MergeSuggestion } from '@/types/deviceViews';
 import type { Network } from '@/types/network';
 import type { Services } from '@/types/services';
 
-import { loadNetworkGroups, requireDeviceGroup } from './deviceGroups';
+import { groupDevices, requireDeviceGroup } from './deviceGroups';
 import { loadDeviceLookup } from './loadDeviceLookup';
 import { summarizeDevice } from './summarizeDevice';
 
@@ -22,8 +23,8 @@ async function listMergeSuggestions(
   device: Device,
   network: Network,
 ): Promise<MergeSuggestion[]> {
-  const groups = await loadNetworkGroups(sql, network.id);
-  const otherDevices = groups.map((group) => group.device).filter(({ id }) => id !== device.id);
+  const groups = groupDevices(await selectDevicesOutsideInterval(sql, device));
+  const otherDevices = groups.map((group) => group.device);
   const suggestions = suggestMerges(device, otherDevices);
   const getDevice = await loadDeviceLookup(sql, network, suggestions);
   return suggestions.map(({ deviceId, reason }) => ({ device: getDevice(deviceId), reason }));

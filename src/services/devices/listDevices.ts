@@ -1,11 +1,12 @@
 import { uniq } from 'es-toolkit';
 
+import { selectNetworkDevices } from '@/db/deviceRepository';
 import { requireNetwork } from '@/db/networkRepository';
 import { listNameRecords } from '@/domain/inventory/names';
 import type { InventoryEntry } from '@/types/deviceViews';
 import type { Services } from '@/types/services';
 
-import { loadNetworkGroups } from './deviceGroups';
+import { groupDevices } from './deviceGroups';
 import { summarizeDevice } from './summarizeDevice';
 
 export function listDevices(
@@ -14,7 +15,7 @@ export function listDevices(
 ): Promise<InventoryEntry[]> {
   return database.withConnection(async (sql) => {
     const network = await requireNetwork(sql, networkId);
-    const groups = await loadNetworkGroups(sql, networkId);
+    const groups = groupDevices(await selectNetworkDevices(sql, networkId));
     return groups.map((group) => ({
       ...summarizeDevice(group, network),
       knownNames: listNameRecords(group.device).map(({ name }) => name),

@@ -118,3 +118,34 @@ it('deletes the merged records with the device', async () => {
 
   expect(await listChanges(services, scanId)).toEqual(['added study-dock']);
 });
+
+it("keeps a merged record's own note when the displayed note is cleared", async () => {
+  await unmergeDevice(services, dockId);
+  await updateDevice(services, { deviceId: dockId, edits: { note: 'Serial 42' } });
+  await updateDevice(services, { deviceId: laptopId, edits: { note: 'On loan' } });
+  await mergeDevices(services, { deviceId: dockId, intoDeviceId: laptopId });
+
+  await updateDevice(services, { deviceId: laptopId, edits: { note: '' } });
+
+  expect((await getDeviceDetail(services, laptopId)).mergedRecords).toMatchObject([
+    { note: 'Serial 42' },
+  ]);
+});
+
+describe('with a suspicious record merged into an unreviewed one', () => {
+  beforeEach(async () => {
+    await unmergeDevice(services, dockId);
+    await updateDevice(services, { deviceId: dockId, edits: { reviewStatus: 'suspicious' } });
+    await mergeDevices(services, { deviceId: dockId, intoDeviceId: laptopId });
+  });
+
+  it('shows the device as suspicious', async () => {
+    expect(await getDeviceDetail(services, laptopId)).toMatchObject({ reviewStatus: 'suspicious' });
+  });
+
+  it.each(['unreviewed', 'trusted'])('changes the status to %s', async (reviewStatus) => {
+    await updateDevice(services, { deviceId: laptopId, edits: { reviewStatus } });
+
+    expect(await getDeviceDetail(services, laptopId)).toMatchObject({ reviewStatus });
+  });
+});

@@ -113,3 +113,15 @@ it('splits after the first unconfirmed scan was deleted', async () => {
 it('rejects a device whose identity is confirmed', async () => {
   await expect(splitDeviceIdentity(services, printerId)).rejects.toThrow('unconfirmed identity');
 });
+
+it("gives the new device none of the original's open ports", async () => {
+  const unprobedHost = buildHost({ ip: PRINTER.ip, otherPortState: 'inconclusive' });
+  await recordScan(services, [ROUTER, unprobedHost]);
+
+  const createdId = await splitDeviceIdentity(services, printerId);
+
+  expect(await getDeviceDetail(services, createdId)).toMatchObject({
+    ports: unprobedHost.ports,
+    deviceType: 'unknown',
+  });
+});

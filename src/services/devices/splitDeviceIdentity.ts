@@ -2,20 +2,26 @@ import { insertEvents } from '@/db/changeEventRepository';
 import { upsertDevices } from '@/db/deviceRepository';
 import { moveDeviceHistory } from '@/db/moveDeviceHistory';
 import { requireNetwork } from '@/db/networkRepository';
+import { selectUnconfirmedPorts } from '@/db/observationRepository';
 import { requireFound } from '@/db/requireFound';
 import { selectNextCompletedScan } from '@/db/scanRepository';
 import { splitDevice } from '@/domain/inventory/splitDevice';
+import { updatePresence } from '@/domain/inventory/updatePresence';
 import { isAfterFirstScan } from '@/services/networks/isAfterFirstScan';
 import type { SqlExecutor } from '@/types/database';
 import type { Device } from '@/types/device';
+import type { Network } from '@/types/network';
 import type { Services } from '@/types/services';
 
 import { requireDeviceGroup } from './deviceGroups';
 
 /** Leaves the observations and events that the scans would have stored for two devices. */
-async function splitHistory(sql: SqlExecutor, original: Device, created: Device): Promise<void> {
-  const network = await requireNetwork(sql, original.networkId);
-
+async function splitHistory(
+  sql: SqlExecutor,
+  network: Network,
+  original: Device,
+  created: Device,
+): Promise<void> {
   const arrivalScanId = await moveDeviceHistory(sql, original.id, created);
   if (arrivalScanId !== null && isAfterFirstScan(network, created.firstSeen)) {
     const firstIp = created.ipHistory.at(-1)?.ip ?? created.ip;
@@ -28,12 +34,7 @@ async function splitHistory(sql: SqlExecutor, original: Device, created: Device)
     networkId: network.id,
     observedAt: original.lastSeen,
   });
-  if (absenceScan === null) {
-    // Only partial scans have followed, and they cannot prove that `original` is absent.
-    if (arrivalScanId !== null)
-      await upsertDevices(sql, [{ ...original, inLastCompletedScan: true }]);
-    return;
-  }
+  if (absenceScan === null) return;
   // An absence that began before `created.firstSeen` has its event already.
   const { observedAt } = absenceScan;
   if (observedAt >= created.firstSeen && isAfterFirstScan(network, observedAt)) {
@@ -54,9 +55,11 @@ export function splitDeviceIdentity(
       records.find((record) => record.unconfirmedSince !== null),
       `deviceId ${deviceId} with an unconfirmed identity`,
     );
-    const { original, created } = splitDevice(unconfirmedRecord, services.createId());
-    await upsertDevices(sql, [original, created]);
-    await splitHistory(sql, original, created);
+    const network = await requireNetwork(sql, unconfirmedRecord.networkId);
+    const ports = await selectUnconfirmedPorts(sql, unconfirmedRecord.id);
+    const { original, created } = splitDevice(unconfirmedRecord, services.createId(), ports);
+    await upsertDevices(sql, [updatePresence(original, network), created]);
+    await splitHistory(sql, network, original, created);
     return created.id;
   });
 }

@@ -7,9 +7,27 @@ import type { Services } from '@/types/services';
 
 import { requireDeviceGroup } from './deviceGroups';
 
-function parseEdits(edits: Partial<DeviceEdits>): Partial<Pick<Device, keyof DeviceEdits>> {
+type UserFields = Partial<Pick<Device, keyof DeviceEdits>>;
+
+function parseEdits(edits: Partial<DeviceEdits>): UserFields {
   const fields = deviceEditsSchema.partial().parse(edits);
   return { ...fields, customName: fields.customName === '' ? null : fields.customName };
+}
+
+/**
+ * An empty field of the primary record displays a merged record's value, so clearing applies to
+ * those too. A name or note that differs from the displayed one is kept, because the user has not
+ * seen it in the form.
+ */
+function clearMergedRecord(record: Device, displayed: Device, changes: UserFields): Device {
+  const { customName, note, customType, reviewStatus } = changes;
+  return {
+    ...record,
+    ...(customName === null && record.customName === displayed.customName && { customName }),
+    ...(note === '' && record.note === displayed.note && { note }),
+    ...(customType === null && { customType }),
+    ...(reviewStatus === 'unreviewed' && { reviewStatus }),
+  };
 }
 
 export function updateDevice(
@@ -23,11 +41,9 @@ export function updateDevice(
       parseEdits(edits),
       (value, field) => value !== undefined && value !== device[field],
     );
-    // An empty field of the primary record would display the value of a merged record.
-    const clearedFields = pickBy(changedFields, (value) => value === null || value === '');
     await upsertDevices(sql, [
       { ...primary, ...changedFields },
-      ...mergedRecords.map((record) => ({ ...record, ...clearedFields })),
+      ...mergedRecords.map((record) => clearMergedRecord(record, device, changedFields)),
     ]);
   });
 }

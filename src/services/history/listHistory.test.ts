@@ -39,3 +39,20 @@ it.each(['{}', 'not JSON'])('omits a tool result whose payload is %s', async (pa
 
   expect((await listHistory(services, { offset: 0 })).items).toMatchObject([{ id }]);
 });
+
+it('runs as many statements for 10 scans as for 1', async () => {
+  const services = createTestServices();
+  const queryRows = await services.database.withConnection(async (sql) =>
+    jest.spyOn(sql, 'queryRows'),
+  );
+  const statementCounts = [];
+
+  while (statementCounts.length < 10) {
+    await recordScan(services, [GATEWAY]);
+    queryRows.mockClear();
+    await listHistory(services, { offset: 0 });
+    statementCounts.push(queryRows.mock.calls.length);
+  }
+
+  expect(statementCounts.at(-1)).toBe(statementCounts[0]);
+});

@@ -2,8 +2,12 @@ import { getDeviceDetail } from '@/services/devices/getDeviceDetail';
 import { listDevices } from '@/services/devices/listDevices';
 import { trustDevices } from '@/services/devices/trustDevices';
 import { updateDevice } from '@/services/devices/updateDevice';
+import { listScans } from '@/services/history/listScans';
+import { buildHtmlReport } from '@/services/reports/buildHtmlReport';
+import { loadReportData } from '@/services/reports/loadReportData';
 import { LAPTOP, ROUTER, TV } from '@/services/scan/testing/hosts';
 import { findDevice, listChanges } from '@/services/scan/testing/queries';
+import { getSecurityChecks } from '@/services/security/getSecurityChecks';
 import { getToolResult } from '@/services/tools/toolResults';
 import { buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
@@ -107,4 +111,47 @@ it('moves tool results to the known network', async () => {
   await mergeNetworks(services, networkIds);
 
   expect(await getToolResult(services, id)).toMatchObject({ networkId: networkIds.knownNetworkId });
+});
+
+it('counts only the latest scan as the last one when the networks alternated', async () => {
+  services.wifi.setWifiInfo(buildWifiInfo());
+  await recordScan(services, [ROUTER, TV, LAPTOP]);
+  await recordScanOnNewSubnet(services, [NEW_ROUTER, TV]);
+
+  await mergeNetworks(services, networkIds);
+
+  expect(await findDevice(services, 'study-laptop')).toMatchObject({ inLastScan: false });
+});
+
+it('links no devices by an identifier that one network found to be shared', async () => {
+  const twins = ['192.0.2.60', '192.0.2.61'].map((ip) => buildHost({ ip, stableId: 'twin-udn' }));
+  await recordScanOnNewSubnet(services, [NEW_ROUTER, TV, twins[1]]);
+  services.wifi.setWifiInfo(buildWifiInfo());
+  const speaker = buildHost({ ip: '192.0.2.62', hostname: 'den', stableId: 'twin-udn' });
+  await recordScan(services, [ROUTER, speaker]);
+  await recordScan(services, [ROUTER, ...twins]);
+  const { id } = await findDevice(services, 'den');
+
+  await mergeNetworks(services, networkIds);
+
+  expect(await getDeviceDetail(services, id)).toMatchObject({ mergedRecords: [] });
+});
+
+describe('a scan of the old subnet', () => {
+  let scanId;
+
+  beforeEach(async () => {
+    await mergeNetworks(services, networkIds);
+    scanId = (await listScans(services, { offset: 0 })).items.at(-1).id;
+  });
+
+  it('keeps its subnet in the report', async () => {
+    expect(buildHtmlReport(await loadReportData(services, scanId))).toContain('192.0.2.0/24');
+  });
+
+  it('keeps its gateway in the security checks', async () => {
+    const { id } = await findDevice(services, 'gateway-1');
+
+    expect(await getSecurityChecks(services, scanId)).toMatchObject({ gatewayDeviceId: id });
+  });
 });

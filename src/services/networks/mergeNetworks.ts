@@ -8,8 +8,8 @@ import {
   requireNetwork,
   upsertNetwork,
 } from '@/db/networkRepository';
-import { moveToolResults } from '@/db/toolResultRepository';
 import { matchDevicesAcrossNetworks } from '@/domain/inventory/matchDevicesAcrossNetworks';
+import { updatePresence } from '@/domain/inventory/updatePresence';
 import { groupDevices, hasRecord, linkRecords } from '@/services/devices/deviceGroups';
 import type { Device } from '@/types/device';
 import type { Network } from '@/types/network';
@@ -18,6 +18,7 @@ import type { Services } from '@/types/services';
 function combineNetworks(network: Network, known: Network): Network {
   const [earlier, later] = network.lastSeen < known.lastSeen ? [network, known] : [known, network];
   const firstScanTimes = [network, known].flatMap((side) => side.firstCompletedScanAt ?? []);
+  const lastScanTimes = [network, known].flatMap((side) => side.lastCompletedScanAt ?? []);
   return {
     ...later,
     id: known.id,
@@ -27,32 +28,25 @@ function combineNetworks(network: Network, known: Network): Network {
     customName: known.customName ?? network.customName,
     firstSeen: Math.min(network.firstSeen, known.firstSeen),
     firstCompletedScanAt: firstScanTimes.length > 0 ? Math.min(...firstScanTimes) : null,
+    lastCompletedScanAt: lastScanTimes.length > 0 ? Math.max(...lastScanTimes) : null,
     sharedValues: union(known.sharedValues, network.sharedValues),
     isMonitored: known.isMonitored || network.isMonitored,
   };
 }
 
 /** Returns the changed records: each recognized device is merged into its known device. */
-function linkRecognizedDevices(devices: Device[], knownDevices: Device[]): Device[] {
-  const pairs = matchDevicesAcrossNetworks(devices, knownDevices);
+function linkRecognizedDevices(
+  devices: Device[],
+  knownDevices: Device[],
+  { sharedValues }: Network,
+): Device[] {
+  const pairs = matchDevicesAcrossNetworks(devices, knownDevices, sharedValues);
   const knownGroups = groupDevices(knownDevices);
   return groupDevices(devices).flatMap((group) => {
     const pair = pairs.find(({ deviceId }) => hasRecord(group, deviceId));
     const knownGroup = pair && knownGroups.find((other) => hasRecord(other, pair.knownDeviceId));
-    if (!knownGroup) return [];
-    const [primary] = knownGroup.records;
-    const { reviewStatus } = primary.reviewStatus === 'unreviewed' ? group.device : primary;
-    return [{ ...primary, reviewStatus }, ...linkRecords(group, primary.id)];
+    return knownGroup ? linkRecords(group, knownGroup.device.id) : [];
   });
-}
-
-/** A completed scan of `otherNetwork` has superseded the presence of the records seen before it. */
-function expirePresence(devices: Device[], otherNetwork: Network): Device[] {
-  return devices.map((device) =>
-    device.lastSeen < (otherNetwork.firstCompletedScanAt ?? 0)
-      ? { ...device, inLastCompletedScan: false }
-      : device,
-  );
 }
 
 /** Moves everything of `networkId` into `knownNetworkId` and returns the surviving id. */
@@ -66,17 +60,19 @@ export function mergeNetworks(
     }
     const network = await requireNetwork(sql, networkId);
     const known = await requireNetwork(sql, knownNetworkId);
-    const devices = expirePresence(await selectNetworkDevices(sql, networkId), known);
-    const knownDevices = expirePresence(await selectNetworkDevices(sql, knownNetworkId), network);
+    const combined = combineNetworks(network, known);
+    const loadDevices = async ({ id }: Network) =>
+      (await selectNetworkDevices(sql, id)).map((device) => updatePresence(device, combined));
+    const devices = await loadDevices(network);
+    const knownDevices = await loadDevices(known);
 
     await upsertDevices(sql, [...devices, ...knownDevices]);
-    await upsertDevices(sql, linkRecognizedDevices(devices, knownDevices));
+    await upsertDevices(sql, linkRecognizedDevices(devices, knownDevices, combined));
     await insertSubnetAlias(sql, network);
     await insertSubnetAlias(sql, known);
     await moveNetworkRows(sql, networkId, knownNetworkId);
-    await moveToolResults(sql, networkId, knownNetworkId);
     await deleteNetworkRow(sql, networkId);
-    await upsertNetwork(sql, combineNetworks(network, known));
+    await upsertNetwork(sql, combined);
     return knownNetworkId;
   });
 }

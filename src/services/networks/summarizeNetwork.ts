@@ -1,5 +1,4 @@
-import { loadNetworkGroups } from '@/services/devices/deviceGroups';
-import { summarizeDevice } from '@/services/devices/summarizeDevice';
+import { selectDeviceCounts } from '@/db/deviceRepository';
 import type { SqlExecutor } from '@/types/database';
 import type { Network } from '@/types/network';
 import type { NetworkSummary } from '@/types/scanViews';
@@ -8,7 +7,5 @@ export async function summarizeNetwork(
   sql: SqlExecutor,
   network: Network,
 ): Promise<NetworkSummary> {
-  const groups = await loadNetworkGroups(sql, network.id);
-  const reviewCount = groups.filter((group) => summarizeDevice(group, network).needsReview).length;
-  return { ...network, deviceCount: groups.length, reviewCount };
+  return { ...network, ...(await selectDeviceCounts(sql, network.id)) };
 }

@@ -1,4 +1,4 @@
-import { requireScan, selectScanPage } from '@/db/scanRepository';
+import { requireScan, selectLatestScan } from '@/db/scanRepository';
 import type { ScanSummary } from '@/types/scanViews';
 import type { Services } from '@/types/services';
 
@@ -7,9 +7,7 @@ export function findReportScan(
   { database }: Pick<Services, 'database'>,
   scanId: string | null,
 ): Promise<ScanSummary | null> {
-  return database.withConnection(async (sql) => {
-    if (scanId !== null) return requireScan(sql, scanId);
-    const { items } = await selectScanPage(sql, { offset: 0 });
-    return items[0] ?? null;
-  });
+  return database.withConnection((sql) =>
+    scanId === null ? selectLatestScan(sql) : requireScan(sql, scanId),
+  );
 }

@@ -1,5 +1,4 @@
-import { markScansInterrupted } from '@/db/scanRepository';
-import { selectRunningScans } from '@/db/selectRunningScans';
+import { markScansInterrupted, selectRunningScans } from '@/db/scanRepository';
 
 import { getActiveScan } from './activeScan';
 import { type AlertServices, notifyNewDevices } from './notifyNewDevices';

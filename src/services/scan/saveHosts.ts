@@ -1,10 +1,11 @@
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, unionBy } from 'es-toolkit';
 
 import { insertEvents } from '@/db/changeEventRepository';
 import { upsertDevices } from '@/db/deviceRepository';
 import { upsertNetwork } from '@/db/networkRepository';
 import { insertObservations } from '@/db/observationRepository';
 import { applyScan } from '@/domain/inventory/applyScan';
+import { updatePresence } from '@/domain/inventory/updatePresence';
 import { evaluateDeviceChecks } from '@/domain/security/evaluateChecks';
 import type { NetworkInventory } from '@/services/networks/findMatchingNetwork';
 import { isAfterFirstScan } from '@/services/networks/isAfterFirstScan';
@@ -23,17 +24,6 @@ interface SaveHostsInput extends NetworkInventory {
   createId: () => string;
 }
 
-/** Any scan proves presence, and only a completed scan proves absence. */
-function updatePresence(scan: Scan, knownDevices: Device[], observedDevices: Device[]): Device[] {
-  const missingDevices = differenceBy(knownDevices, observedDevices, ({ id }) => id).filter(
-    (device) => scan.status === 'completed' && device.inLastCompletedScan,
-  );
-  return [
-    ...observedDevices.map((device) => ({ ...device, inLastCompletedScan: true })),
-    ...missingDevices.map((device) => ({ ...device, inLastCompletedScan: false })),
-  ];
-}
-
 /** Adds `hosts` to `scan` and the inventory, except those that its early results have stored. */
 export async function saveHosts(sql: SqlExecutor, input: SaveHostsInput): Promise<void> {
   const { scan, savedObservations, createId } = input;
@@ -46,14 +36,19 @@ export async function saveHosts(sql: SqlExecutor, input: SaveHostsInput): Promis
     devices,
     hosts,
     observedAt: scan.observedAt,
+    clockTime: scan.startedAt,
     createId,
   });
   const checkedObservations = observations.map((observation) => ({
     ...observation,
     checks: evaluateDeviceChecks(observation),
   }));
+  const presentDevices = devices.filter((device) => device.inLastCompletedScan);
+  const changedDevices = unionBy(observedDevices, presentDevices, ({ id }) => id).map((device) =>
+    updatePresence(device, network),
+  );
   await upsertNetwork(sql, network);
-  await upsertDevices(sql, updatePresence(scan, devices, observedDevices));
+  await upsertDevices(sql, changedDevices);
   await insertObservations(sql, scan.id, checkedObservations);
   if (isAfterFirstScan(network, scan.observedAt)) {
     await insertEvents(sql, scan.id, listScanEvents(scan, devices, observations));

@@ -3,7 +3,8 @@ import { uniqBy } from 'es-toolkit';
 import { selectNetworkDevices } from '@/db/deviceRepository';
 import { requireNetwork, selectNetworks, upsertNetwork } from '@/db/networkRepository';
 import { selectScanObservations } from '@/db/observationRepository';
-import { selectScan, upsertScan } from '@/db/scanRepository';
+import { selectScan } from '@/db/scanRepository';
+import { upsertScan } from '@/db/upsertScan';
 import { updateNetwork } from '@/domain/inventory/updateNetwork';
 import { evaluateDeviceChecks, evaluateNetworkChecks } from '@/domain/security/evaluateChecks';
 import { RULES_VERSION } from '@/domain/security/rulesVersion';
@@ -43,16 +44,26 @@ function buildNetwork(
   const wifi = known && !isCompleted ? { ...report.wifi, ssid: null, bssid: null } : report.wifi;
   const network = updateNetwork({ network: known, wifi, observedAt, createId });
   if (!isCompleted) return network;
-  return { ...network, firstCompletedScanAt: network.firstCompletedScanAt ?? observedAt };
+  const firstCompletedScanAt = network.firstCompletedScanAt ?? observedAt;
+  return { ...network, firstCompletedScanAt, lastCompletedScanAt: observedAt };
 }
 
 function buildScan(
   { startedAt, trigger, status, failureReason, hostsProbed, hostsTotal }: ProbeReport,
+  { id: networkId, subnetCidr, gatewayIp }: Network,
   checks: CheckResult[],
-  fields: Pick<Scan, 'id' | 'networkId' | 'observedAt' | 'endedAt' | 'hints'>,
+  fields: Pick<Scan, 'id' | 'observedAt' | 'endedAt' | 'hints' | 'observationCount'>,
 ): Scan {
   const reportFields = { startedAt, trigger, status, failureReason, hostsProbed, hostsTotal };
-  return { ...fields, ...reportFields, ...summarizeChecks(checks), rulesVersion: RULES_VERSION };
+  return {
+    ...fields,
+    ...reportFields,
+    ...summarizeChecks(checks),
+    networkId,
+    subnetCidr,
+    gatewayIp,
+    rulesVersion: RULES_VERSION,
+  };
 }
 
 /** Stores `report` in one transaction. A `running` scan with `scanId` is continued. */
@@ -78,9 +89,9 @@ export function saveScan(
     const scoredHosts = uniqBy([...savedObservations, ...hosts], ({ ip }) => ip);
     const networkChecks = evaluateNetworkChecks(report);
     const checks = [...networkChecks, ...scoredHosts.flatMap(evaluateDeviceChecks)];
-    const scan = buildScan(report, checks, {
+    const scan = buildScan(report, network, checks, {
       id: scanId,
-      networkId: network.id,
+      observationCount: scoredHosts.length,
       observedAt,
       endedAt: status === 'running' ? null : Math.max(startedAt, clock.getTime()),
       hints: listScanHints(report, devices),

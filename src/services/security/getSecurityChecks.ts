@@ -17,7 +17,7 @@ export function getSecurityChecks(
   return database.withConnection(async (sql) => {
     const scan = await requireScan(sql, scanId);
     const network = await requireNetwork(sql, scan.networkId);
-    const networkChecks = await selectNetworkChecks(sql, scan);
+    const networkChecks = await selectNetworkChecks(sql, scan.observedAt);
     const observations = await selectObservationChecks(sql, scanId);
     const getDevice = await loadDeviceLookup(sql, network, observations);
 
@@ -30,7 +30,7 @@ export function getSecurityChecks(
     const networkEntries = networkChecks.map((check): CheckEntry => ({ ...check, host: null }));
     const checks = sortChecks([...networkEntries, ...deviceEntries]);
     const gateway = observations
-      .filter(({ ip }) => ip === network.gatewayIp)
+      .filter(({ ip }) => ip === scan.gatewayIp)
       .map(({ deviceId }) => getDevice(deviceId))
       .find(({ deleted }) => !deleted);
     return { scan, checks, gatewayDeviceId: gateway?.id ?? null };

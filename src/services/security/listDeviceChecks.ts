@@ -11,8 +11,6 @@ import type { CheckResult } from '@/types/security';
  */
 export async function listDeviceChecks(sql: SqlExecutor, device: Device): Promise<CheckResult[]> {
   if (device.isThisPhone) return [];
-  const networkChecks = device.isGateway
-    ? await selectNetworkChecks(sql, { networkId: device.networkId, observedAt: device.lastSeen })
-    : [];
+  const networkChecks = device.isGateway ? await selectNetworkChecks(sql, device.lastSeen) : [];
   return sortChecks([...networkChecks, ...evaluateDeviceChecks(device)]);
 }

@@ -42,7 +42,7 @@ export function renderSummary({ scan, network }: ReportData): Html {
   const facts = [
     renderFact('scanned', formatTimestamp(scan.startedAt)),
     renderFact('status', describeStatus(scan)),
-    renderFact('network', describeNetwork(network)),
+    renderFact('network', describeNetwork(scan)),
     renderFact('range', i18n.t('scan.progress.addresses', { hostsProbed, hostsTotal })),
   ];
   return html`<header>
