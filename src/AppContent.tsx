@@ -7,6 +7,7 @@ import { AppFailure } from '@/components/shared/AppFailure';
 import { ConfirmationProvider } from '@/components/shared/ConfirmationProvider';
 import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
 import { MessageSnackbar } from '@/components/shared/MessageSnackbar';
+import { ModalBackground } from '@/components/shared/ModalPortal';
 import { useLiveRefresh } from '@/hooks/useLiveRefresh';
 import { useMaintenance } from '@/hooks/useMaintenance';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -42,10 +43,12 @@ export function AppContent() {
       <StatusBar style="light" />
       <ErrorBoundary>
         {settings.data && preparation.isSuccess ? (
-          <ConfirmationProvider>
-            <RootNavigator isOnboardingComplete={settings.data.isOnboardingComplete} />
-            <MessageSnackbar />
-          </ConfirmationProvider>
+          <ModalBackground>
+            <ConfirmationProvider>
+              <RootNavigator isOnboardingComplete={settings.data.isOnboardingComplete} />
+              <MessageSnackbar />
+            </ConfirmationProvider>
+          </ModalBackground>
         ) : (
           <AppFailure code={getErrorCode(preparation.error)} onRetry={retryStartup} />
         )}

@@ -1,3 +1,5 @@
+import { deleteNetwork } from '@/services/networks/deleteNetwork';
+import { listNetworks } from '@/services/networks/listNetworks';
 import type { Services } from '@/types/services';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { loadSampleHistory } from '@dev/sample/loadSampleHistory';
@@ -32,6 +34,13 @@ export function createNetworkSection(
     return 'Wi-Fi is off.';
   }
 
+  /** An observation is never dated before an earlier scan's, so the saved home is deleted first. */
+  async function replaceHistory(): Promise<string> {
+    const home = (await listNetworks(services)).find(({ ssid }) => ssid === SAMPLE_WIFI.ssid);
+    if (home) await deleteNetwork(services, home.id);
+    return `Replaced the sample home with ${await loadSampleHistory(services)} scans.`;
+  }
+
   return {
     title: 'Network',
     actions: [
@@ -42,10 +51,7 @@ export function createNetworkSection(
       { label: 'Drop Wi-Fi', run: dropWifi },
       { label: 'Join the home', run: () => joinNetwork(SAMPLE_WIFI, SAMPLE_HOSTS) },
       { label: 'Join the office', run: () => joinNetwork(OFFICE_WIFI, OFFICE_HOSTS) },
-      {
-        label: 'Load a month of history',
-        run: async () => `Saved ${await loadSampleHistory(services)} scans.`,
-      },
+      { label: 'Load a month of history', run: replaceHistory },
     ],
   };
 }

@@ -57,6 +57,15 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+/** Presses a button twice before the app renders the effect of the first press. */
+export async function doublePressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await flushUpdates(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export async function openTab(name: string): Promise<void> {
   const tab = await screen.findByLabelText(`${name} tab`);
   await flushUpdates(() => void fireEvent.press(tab));

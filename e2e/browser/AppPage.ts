@@ -47,11 +47,23 @@ export class AppPage {
   }
 }
 
-/** Provides `app`: a fresh installation on Home. An uncaught error in the page fails the test. */
+/**
+ * Only a browser logs these: react-native-web has no native driver for Paper's animations, and
+ * Chromium reports each refused or failed request.
+ */
+const BROWSER_MESSAGE_PATTERN = /^(Animated: `useNativeDriver` is not|Failed to load resource)/;
+
+/** Provides `app`: a fresh installation on Home. A page error or console warning fails the test. */
 export const test = baseTest.extend<{ app: AppPage }>({
   app: async ({ page }, provideFixture) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    page.on('console', (message) => {
+      const isWarningOrError = ['warning', 'error'].includes(message.type());
+      if (isWarningOrError && !BROWSER_MESSAGE_PATTERN.test(message.text())) {
+        pageErrors.push(new Error(message.text()));
+      }
+    });
     const app = new AppPage(page);
     await page.goto('/');
     await app.completeOnboarding();

@@ -3,17 +3,26 @@ import type { Clue } from '@/types/clue';
 import { i18n } from './index';
 import { en } from './locales/en';
 
-type KnownService = keyof typeof en.clues.service;
+function findKey<Table extends object>(table: Table, key: string): keyof Table | null {
+  return Object.keys(table).includes(key) ? (key as keyof Table) : null;
+}
 
-/** `_ipp._tcp` becomes `ipp`. UPnP service types are keys as they are. */
-function findKnownService(serviceType: string): KnownService | null {
-  const key = serviceType.replace(/^_|\._(tcp|udp)$/g, '');
-  return Object.keys(en.clues.service).includes(key) ? (key as KnownService) : null;
+/** `_ipp._tcp` has the key `ipp`. UPnP service types are keys as they are. */
+function formatService(serviceType: string): string {
+  const key = findKey(en.clues.service, serviceType.replace(/^_|\._(tcp|udp)$/g, ''));
+  return key ? i18n.t(`clues.service.${key}`) : serviceType;
+}
+
+/** `category` is a HomeKit category number or a UPnP device type. */
+function formatCategory(category: string): string {
+  const key = findKey(en.clues.category, category);
+  if (key) return i18n.t(`clues.category.${key}`);
+  return /^\d+$/.test(category) ? i18n.t('clues.homeKitAccessory') : category;
 }
 
 export function formatClueValue({ kind, value }: Clue): string {
-  const service = kind === 'service' ? findKnownService(value) : null;
-  return service ? i18n.t(`clues.service.${service}`) : value;
+  if (kind === 'service') return formatService(value);
+  return kind === 'category' ? formatCategory(value) : value;
 }
 
 /** What the clue is and where it came from, with the protocol last. */

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useNotificationRouting } from '@/hooks/useNotificationRouting';
 import { DeviceEditScreen } from '@/screens/device/DeviceEditScreen';
+import { DeviceReviewScreen } from '@/screens/device/DeviceReviewScreen';
 import { NetworkRenameScreen } from '@/screens/networks/NetworkRenameScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { PlanScreen } from '@/screens/plan/PlanScreen';
@@ -30,6 +31,7 @@ export function RootNavigator({ isOnboardingComplete }: { isOnboardingComplete: 
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
               <Stack.Screen name="ScanProgress" component={ScanProgressScreen} />
               <Stack.Screen name="DeviceEdit" component={DeviceEditScreen} />
+              <Stack.Screen name="DeviceReview" component={DeviceReviewScreen} />
               <Stack.Screen name="NetworkRename" component={NetworkRenameScreen} />
               <Stack.Screen name="Plan" component={PlanScreen} />
             </Stack.Group>

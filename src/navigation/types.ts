@@ -50,6 +50,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ScanProgress: undefined;
   DeviceEdit: { deviceId: string; initialField?: 'customName' | 'note' };
+  DeviceReview: { networkId: string };
   NetworkRename: { networkId: string; customName: string; automaticName: string };
   Plan: undefined;
   Terms: undefined;

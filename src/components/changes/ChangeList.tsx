@@ -46,6 +46,7 @@ export function ChangeList({
     const day = formatDay(change.device.firstSeen, now, 'inline');
     return (
       <ChangeRow
+        isGrouped
         change={change}
         detail={change.kind === 'returned' && t('changes.knownSince', { day })}
       />

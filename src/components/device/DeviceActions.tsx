@@ -17,8 +17,8 @@ export function DeviceActions({ device, menu }: { device: DeviceSummary; menu: D
   const [deleteDevice] = useDeleteDeviceMutation();
   const { id: deviceId, networkId } = device;
 
-  const openGuidance = () => navigation.push('RouterGuidance', { deviceId });
-  const openMerge = () => navigation.push('MergeDevice', { deviceId, networkId });
+  const openGuidance = () => navigation.navigate('RouterGuidance', { deviceId });
+  const openMerge = () => navigation.navigate('MergeDevice', { deviceId, networkId });
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({

@@ -13,6 +13,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
 } from '@/domain/edits';
+import { useFieldScroll } from '@/hooks/useFieldScroll';
 import { useFormExit } from '@/hooks/useFormExit';
 import { formatDeviceName } from '@/i18n/deviceText';
 import { useUpdateDeviceMutation } from '@/store/api/devicesApi';
@@ -29,6 +30,7 @@ interface DeviceEditFormProps {
 export function DeviceEditForm({ device, initialField }: DeviceEditFormProps) {
   const { t } = useTranslation();
   const [updateDevice, { isLoading, isSuccess }] = useUpdateDeviceMutation();
+  const { scrollProps, fieldProps: noteProps } = useFieldScroll();
   const { note, reviewStatus, customType } = device;
   const { control, formState, handleSubmit } = useForm<DeviceEdits>({
     resolver: zodResolver(deviceEditsSchema),
@@ -45,7 +47,7 @@ export function DeviceEditForm({ device, initialField }: DeviceEditFormProps) {
       navigationIcon="close"
       footer={<Button label={t('common.save')} isLoading={isLoading} onPress={saveEdits} />}
     >
-      <ScrollContent>
+      <ScrollContent {...scrollProps}>
         <TextField
           control={control}
           name="customName"
@@ -65,6 +67,7 @@ export function DeviceEditForm({ device, initialField }: DeviceEditFormProps) {
           maxLength={MAX_NOTE_LENGTH}
           autoFocus={initialField === 'note'}
           isMultiline
+          {...noteProps}
         />
         <Section title={t('device.reviewStatus.label')}>
           <Controller

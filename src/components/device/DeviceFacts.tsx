@@ -4,6 +4,7 @@ import { CopyRow } from '@/components/shared/CopyRow';
 import { Icon } from '@/components/shared/Icon';
 import { Row } from '@/components/shared/Row';
 import { RowGroup } from '@/components/shared/RowGroup';
+import { formatDeviceName } from '@/i18n/deviceText';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { DeviceDetail } from '@/types/deviceViews';
 
@@ -12,7 +13,8 @@ import { MacAddressRow } from './MacAddressRow';
 /** The addresses, maker and model, and how the latest scan recognized the device. */
 export function DeviceFacts({ device }: { device: DeviceDetail }) {
   const { t } = useTranslation();
-  const { maker, model, matchMethod } = device;
+  const { maker, matchMethod } = device;
+  const model = device.model === formatDeviceName(device) ? null : device.model;
 
   return (
     <RowGroup>

@@ -24,7 +24,7 @@ export function DeviceHistorySection({ device, now }: { device: DeviceDetail; no
 
   const observationsAction = {
     label: t('detail.history.observations', { count: observationCount }),
-    onPress: () => navigation.push('Observations', { deviceId: device.id }),
+    onPress: () => navigation.navigate('Observations', { deviceId: device.id }),
   };
 
   function describeInterval({ firstSeen, lastSeen }: AddressInterval): string {

@@ -47,7 +47,7 @@ export function DeviceRow({
     chips.push({ label: t('device.reviewStatus.suspicious'), tone: 'error' });
 
   const isTrusted = reviewStatus === 'trusted' && !identityUnconfirmed && !deleted;
-  const openDevice = () => navigation.push('DeviceDetail', { deviceId: device.id });
+  const openDevice = () => navigation.navigate('DeviceDetail', { deviceId: device.id });
 
   return (
     <Row

@@ -5,48 +5,10 @@ import { Row } from '@/components/shared/Row';
 import { RowGroup } from '@/components/shared/RowGroup';
 import { Section } from '@/components/shared/Section';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { describeClue, formatClueValue } from '@/i18n/clueText';
-import { formatServiceGuess } from '@/i18n/portText';
 import type { DeviceDetail } from '@/types/deviceViews';
-import type { IdentificationEvidence } from '@/types/identification';
 
-import { CLUE_SOURCE_ICONS, DEVICE_TYPE_ICONS } from './deviceIcons';
-
-function EvidenceRow({ evidence }: { evidence: IdentificationEvidence }) {
-  const { t } = useTranslation();
-  switch (evidence.kind) {
-    case 'clue': {
-      const { clue } = evidence;
-      return (
-        <Row
-          icon={CLUE_SOURCE_ICONS[clue.source]}
-          title={formatClueValue(clue)}
-          details={[describeClue(clue)]}
-        />
-      );
-    }
-    case 'port': {
-      const { port } = evidence;
-      return (
-        <Row
-          icon="lan-connect"
-          title={formatServiceGuess(port)}
-          details={[t('detail.estimate.port', { port })]}
-        />
-      );
-    }
-    case 'gateway':
-      return (
-        <Row
-          icon="web"
-          title={t('detail.estimate.gateway.title')}
-          details={[t('detail.estimate.gateway.detail')]}
-        />
-      );
-    case 'thisPhone':
-      return <Row icon="cellphone" title={t('observation.response.self')} />;
-  }
-}
+import { DEVICE_TYPE_ICONS } from './deviceIcons';
+import { EvidenceRow } from './EvidenceRow';
 
 /** The estimated type and the clues behind it. */
 export function EstimateSection({ device }: { device: DeviceDetail }) {
@@ -61,7 +23,7 @@ export function EstimateSection({ device }: { device: DeviceDetail }) {
     : t('detail.estimate.none');
   const cluesAction = {
     label: t('detail.estimate.allClues'),
-    onPress: () => navigation.push('DeviceClues', { deviceId }),
+    onPress: () => navigation.navigate('DeviceClues', { deviceId }),
   };
   const editType = () => navigation.navigate('DeviceEdit', { deviceId });
 

@@ -17,6 +17,11 @@ export function MergeSuggestionNotice({ device, suggestion }: MergeSuggestionNot
   const mergeDevices = useMergeDevices();
   const other = suggestion.device;
 
+  function openOtherDevice() {
+    // Unlike `navigate`, `push` adds a screen for each press of a double press.
+    if (navigation.isFocused()) navigation.push('DeviceDetail', { deviceId: other.id });
+  }
+
   return (
     <Notice
       tone="info"
@@ -28,7 +33,7 @@ export function MergeSuggestionNotice({ device, suggestion }: MergeSuggestionNot
         {
           label: t('detail.merge.compare'),
           variant: 'outlined',
-          onPress: () => navigation.push('DeviceDetail', { deviceId: other.id }),
+          onPress: openOtherDevice,
         },
       ]}
     />

@@ -41,7 +41,7 @@ export function PortsSection({ ports }: { ports: PortProbeResult[] }) {
           <Row
             key={port}
             title={joinDetails(String(port), formatServiceGuess(port))}
-            details={[t(`ports.state.${state}`), banner]}
+            details={[banner || t(`ports.state.${state}`)]}
           />
         ))}
       </RowGroup>

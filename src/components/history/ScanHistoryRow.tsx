@@ -45,13 +45,13 @@ export function ScanHistoryRow({ scan }: { scan: ScanSummary }) {
       key: 'compare',
       icon: 'compare-horizontal',
       title: t('history.compare'),
-      onPress: () => navigation.push('Changes', { networkId, afterScanId: scanId }),
+      onPress: () => navigation.navigate('Changes', { networkId, afterScanId: scanId }),
     },
     {
       key: 'report',
       icon: 'share-variant',
       title: t('reports.open'),
-      onPress: () => navigation.push('Reports', { scanId }),
+      onPress: () => navigation.navigate('Reports', { scanId }),
     },
     {
       key: 'delete',
@@ -79,7 +79,7 @@ export function ScanHistoryRow({ scan }: { scan: ScanSummary }) {
           label: t('history.actions', { time }),
           onPress: menu.open,
         }}
-        onPress={() => navigation.push('ScanResult', { scanId })}
+        onPress={() => navigation.navigate('ScanResult', { scanId })}
       />
       {menu.isOpen && <OptionSheet title={title} disclosure={menu} options={options} />}
     </SwipeToDelete>

@@ -17,7 +17,7 @@ export function ToolHistoryRow({ result }: { result: ToolResult }) {
   const navigation = useAppNavigation();
   const menu = useDisclosure();
   const confirmDeletion = useDeleteToolResult(result.id);
-  const openResult = () => navigation.push('ToolResult', { resultId: result.id });
+  const openResult = () => navigation.navigate('ToolResult', { resultId: result.id });
   const time = formatTime(result.at);
   const title = joinDetails(t(`tools.names.${result.kind}`), time);
   const icon = TOOL_ICONS[result.kind];

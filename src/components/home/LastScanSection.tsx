@@ -20,7 +20,7 @@ export function LastScanSection({ scan, reviewCount, now }: LastScanSectionProps
   const navigation = useAppNavigation();
   const { networkId, status } = scan;
 
-  const openScan = () => navigation.push('ScanResult', { scanId: scan.id });
+  const openScan = () => navigation.navigate('ScanResult', { scanId: scan.id });
   const openReview = () =>
     navigation.dispatch(
       createTabAction('DevicesTab', 'Devices', {

@@ -19,7 +19,7 @@ export function RecentChangesSection({ networkId, changes, now }: RecentChangesS
   const navigation = useAppNavigation();
   const action = {
     label: t('home.compare'),
-    onPress: () => navigation.push('Changes', { networkId }),
+    onPress: () => navigation.navigate('Changes', { networkId }),
   };
 
   return (

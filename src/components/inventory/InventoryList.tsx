@@ -3,6 +3,7 @@ import { partition, union } from 'es-toolkit';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewLink } from '@/components/review/ReviewLink';
 import { Button } from '@/components/shared/Button';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -48,7 +49,7 @@ export function InventoryList({
   const [present, absent] = partition(filterDevices(matches, filter), (entry) => entry.inLastScan);
 
   const openDevice = useCallback(
-    ({ id }: DeviceSummary) => navigation.push('DeviceDetail', { deviceId: id }),
+    ({ id }: DeviceSummary) => navigation.navigate('DeviceDetail', { deviceId: id }),
     [navigation],
   );
 
@@ -96,6 +97,7 @@ export function InventoryList({
             value={filter}
             onChange={onFilterChange}
           />
+          {filter === 'unreviewed' && <ReviewLink devices={entries} />}
         </>
       }
       groups={[createGroup('inLastScan', present), createGroup('seenEarlier', absent)]}

@@ -14,7 +14,7 @@ interface InventoryRowProps {
   now: number;
   /** Defined only while the list is in selection mode. */
   isSelected?: boolean;
-  onPress: (device: DeviceSummary) => void;
+  onPress?: (device: DeviceSummary) => void;
   onLongPress?: (device: DeviceSummary) => void;
 }
 
@@ -44,7 +44,7 @@ export const InventoryRow = memo(function InventoryRow(props: InventoryRowProps)
         !device.inLastScan &&
           t('device.lastSeen', { time: formatDayAndTime(device.lastSeen, now, 'inline') }),
       ]}
-      onPress={() => onPress(device)}
+      onPress={onPress && (() => onPress(device))}
       onLongPress={onLongPress && (() => onLongPress(device))}
       {...(isSelected !== undefined && getCheckboxProps(isSelected))}
     />

@@ -37,7 +37,7 @@ export function NetworkSwitcher({ networks, selectedNetwork, onSelect }: Network
     iconTone: 'neutral',
     title: t('network.manage'),
     details: [t('network.manageDetail')],
-    onPress: () => navigation.push('Networks'),
+    onPress: () => navigation.navigate('Networks'),
   });
 
   return (

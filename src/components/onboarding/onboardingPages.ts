@@ -10,9 +10,9 @@ export const ONBOARDING_PAGES = {
   limits: {
     icon: 'scale-balance',
     points: [
+      { name: 'ownNetworks', icon: 'home-outline' },
       { name: 'hiddenDevices', icon: 'sleep' },
       { name: 'estimates', icon: 'help-circle-outline' },
-      { name: 'ownNetworks', icon: 'home-outline' },
     ],
   },
   trial: {

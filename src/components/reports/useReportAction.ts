@@ -10,6 +10,6 @@ export function useReportAction(scanId: string): IconButtonProps {
   return {
     icon: 'share-variant',
     label: t('reports.open'),
-    onPress: () => navigation.push('Reports', { scanId }),
+    onPress: () => navigation.navigate('Reports', { scanId }),
   };
 }

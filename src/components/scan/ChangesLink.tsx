@@ -1,3 +1,4 @@
+import { countBy, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/shared/Row';
@@ -5,9 +6,7 @@ import { RowGroup } from '@/components/shared/RowGroup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatDayAndTime } from '@/i18n/dateText';
 import { joinDetails } from '@/i18n/joinDetails';
-import type { ScanBadge, ScanResult } from '@/types/scanViews';
-
-const BADGES: ScanBadge[] = ['new', 'changed', 'missing'];
+import type { ScanResult } from '@/types/scanViews';
 
 export function ChangesLink({ result, now }: { result: ScanResult; now: number }) {
   const { t } = useTranslation();
@@ -15,11 +14,16 @@ export function ChangesLink({ result, now }: { result: ScanResult; now: number }
   const { scan, previousScan, entries } = result;
   if (!previousScan) return null;
 
-  const badgeCounts = BADGES.map((badge) => {
-    const count = entries.filter((entry) => entry.badge === badge).length;
-    return count > 0 && t(`scan.result.badgeCount.${badge}`, { count });
-  });
-  const count = entries.filter((entry) => entry.badge !== null).length;
+  const badges = entries.flatMap((entry) => entry.badge ?? []);
+  const counts = countBy(badges, (badge) => badge);
+  const [firstBadge, ...otherBadges] = uniq(badges);
+  const onlyBadge = otherBadges.length === 0 && firstBadge;
+  const title = onlyBadge
+    ? t(`scan.result.badgeTitle.${onlyBadge}`, { count: badges.length })
+    : t('scan.result.changes', { count: badges.length });
+  const badgeCounts = uniq(badges).map((badge) =>
+    t(`scan.result.badgeCount.${badge}`, { count: counts[badge] }),
+  );
   const time = formatDayAndTime(previousScan.startedAt, now, 'inline');
   const params = { networkId: scan.networkId, beforeScanId: previousScan.id, afterScanId: scan.id };
 
@@ -27,9 +31,12 @@ export function ChangesLink({ result, now }: { result: ScanResult; now: number }
     <RowGroup>
       <Row
         icon="compare-horizontal"
-        title={t('scan.result.changes', { count })}
-        details={[joinDetails(...badgeCounts), t('scan.result.comparedWith', { time })]}
-        onPress={() => navigation.push('Changes', params)}
+        title={title}
+        details={[
+          !onlyBadge && joinDetails(...badgeCounts),
+          t('scan.result.comparedWith', { time }),
+        ]}
+        onPress={() => navigation.navigate('Changes', params)}
       />
     </RowGroup>
   );

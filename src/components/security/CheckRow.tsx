@@ -23,8 +23,8 @@ export function CheckRow({ check, gatewayDeviceId }: CheckRowProps) {
   const deviceId = host ? host.device.id : gatewayDeviceId;
 
   function openSubject() {
-    if (deviceId === null) navigation.push('RouterGuidance');
-    else navigation.push('DeviceDetail', { deviceId });
+    if (deviceId === null) navigation.navigate('RouterGuidance');
+    else navigation.navigate('DeviceDetail', { deviceId });
   }
 
   const onPress = isDeleted ? undefined : openSubject;

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { StatusChip } from '@/components/shared/StatusChip';
 import { OUTCOME_TONES } from '@/domain/security/scoreTone';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { describeEvidence, formatAdvice } from '@/i18n/securityText';
 import { CARD_PADDING, spacing } from '@/theme/spacing';
 import type { CheckResult } from '@/types/security';
+
+/** With less width for the title, the chip wraps under it. */
+const MIN_TITLE_WIDTH = 140;
 
 interface FindingRowProps {
   check: CheckResult;
@@ -20,13 +22,16 @@ interface FindingRowProps {
 
 export function FindingRow({ check, subject, onPress }: FindingRowProps) {
   const { t } = useTranslation();
-  const isCompact = useIsCompactLayout();
+  const { fontScale } = useWindowDimensions();
   const { ruleId, outcome, evidence } = check;
 
   const content = (
     <View style={styles.content}>
-      <View style={isCompact ? styles.stackedHeader : styles.header}>
-        <AppText variant="strong" style={!isCompact && styles.title}>
+      <View style={styles.header}>
+        <AppText
+          variant="strong"
+          style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        >
           {t(`security.rule.${ruleId}.finding`)}
         </AppText>
         <StatusChip label={t(`security.outcome.${outcome}`)} tone={OUTCOME_TONES[outcome]} />
@@ -56,9 +61,8 @@ export function FindingRow({ check, subject, onPress }: FindingRowProps) {
 
 const styles = StyleSheet.create({
   content: { padding: CARD_PADDING, gap: 6 },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  stackedHeader: { flexDirection: 'column-reverse', alignItems: 'flex-start', gap: 6 },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
   subject: { flexDirection: 'row', alignItems: 'center' },
   subjectText: { flexShrink: 1 },
 });

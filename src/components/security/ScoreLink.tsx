@@ -14,7 +14,7 @@ export function ScoreLink({ scan }: { scan: Scan }) {
     <ScoreCard
       scan={scan}
       details={[formatScoreCounts(scan), t('security.scope')]}
-      onPress={() => navigation.push('SecurityChecks', { scanId: scan.id })}
+      onPress={() => navigation.navigate('SecurityChecks', { scanId: scan.id })}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/spacing';
 import { useColors } from '@/theme/ThemeProvider';
 
@@ -23,6 +24,7 @@ export function ChoiceChips<Value>({
   isScrollable,
 }: ChoiceChipsProps<Value>) {
   const colors = useColors();
+  const isGrid = useIsCompactLayout() && !isScrollable && options.length % 2 === 0;
   const selectedColors = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
   const unselectedColors = { backgroundColor: colors.surface, borderColor: colors.border };
 
@@ -34,9 +36,19 @@ export function ChoiceChips<Value>({
         role="radio"
         aria-checked={isSelected}
         onPress={() => onChange(option.value)}
-        style={({ pressed }) => [styles.touchArea, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.touchArea,
+          isGrid && styles.gridCell,
+          pressed && styles.pressed,
+        ]}
       >
-        <View style={[styles.chip, isSelected ? selectedColors : unselectedColors]}>
+        <View
+          style={[
+            styles.chip,
+            isScrollable && styles.scrollableChip,
+            isSelected ? selectedColors : unselectedColors,
+          ]}
+        >
           <AppText variant="label" color={isSelected ? 'primary' : 'text'} isCentered>
             {option.label}
           </AppText>
@@ -79,6 +91,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: 3,
   },
+  gridCell: { minWidth: '45%' },
   pressed: { opacity: 0.6 },
-  chip: { borderWidth: 1, borderRadius: radius.pill, paddingHorizontal: 10, paddingVertical: 7 },
+  chip: { borderWidth: 1, borderRadius: radius.pill, paddingHorizontal: 5, paddingVertical: 7 },
+  scrollableChip: { paddingHorizontal: 10 },
 });

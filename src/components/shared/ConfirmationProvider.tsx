@@ -1,13 +1,14 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
 import { type Confirmation, ConfirmationContext } from '@/hooks/useConfirmation';
 import { radius, spacing } from '@/theme/spacing';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ModalPortal } from './ModalPortal';
 
 interface PendingConfirmation extends Confirmation {
   resolve: (isConfirmed: boolean) => void;
@@ -20,7 +21,6 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
 
   const requestConfirmation = useCallback((confirmation: Confirmation) => {
-    Keyboard.dismiss();
     return new Promise<boolean>((resolve) => setPending({ ...confirmation, resolve }));
   }, []);
 
@@ -33,7 +33,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
     <ConfirmationContext value={requestConfirmation}>
       {children}
       {pending && (
-        <Portal>
+        <ModalPortal isOpen>
           <Dialog visible onDismiss={() => closeDialog(false)} style={styles.dialog}>
             <ScrollView style={{ maxHeight: height / 2 }} contentContainerStyle={styles.content}>
               <AppText variant="title" role="heading">
@@ -54,7 +54,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
               />
             </View>
           </Dialog>
-        </Portal>
+        </ModalPortal>
       )}
     </ConfirmationContext>
   );

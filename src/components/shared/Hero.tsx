@@ -9,6 +9,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
 const OVERSCROLL_HEIGHT = 1000;
+const MAX_HEADLINE_LENGTH = 24;
 
 interface HeroProps {
   icon: IconName;
@@ -20,13 +21,19 @@ interface HeroProps {
 /** Continues the header band with a large icon and title. */
 export function Hero({ icon, title, subtitle, children }: HeroProps) {
   const background = { backgroundColor: useColors().header };
+  const titleVariant = title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline';
   return (
     <View style={[styles.hero, background]}>
       <View style={[styles.overscrollFill, background]} />
       <View style={styles.summary}>
         <IconTile icon={icon} tone="header" size={60} />
         <View style={styles.text}>
-          <AppText variant="headline" color="onHeader" role="heading" maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant={titleVariant}
+            color="onHeader"
+            role="heading"
+            maxFontSizeMultiplier={1.5}
+          >
             {title}
           </AppText>
           <AppText color="onHeader">{subtitle}</AppText>

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -13,6 +14,15 @@ const BOTTOM_OFFSET = 80;
 export function MessageSnackbar() {
   const dispatch = useAppDispatch();
   const { text, sequenceNumber } = useAppSelector((state) => state.message);
+
+  useEffect(() => {
+    if (text === null) return;
+    // An open keyboard would cover the message.
+    Keyboard.dismiss();
+    // The snackbar is a live region, which only Android announces.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  }, [text, sequenceNumber]);
+
   if (text === null) return null;
 
   return (

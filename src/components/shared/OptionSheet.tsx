@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Disclosure } from '@/hooks/useDisclosure';
@@ -10,6 +9,7 @@ import { useColors } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ModalPortal } from './ModalPortal';
 import { RadioRow } from './RadioRow';
 import { Row, type RowProps } from './Row';
 
@@ -39,10 +39,6 @@ export function OptionSheet({ title, disclosure, options, onEndReached }: Option
   const { height } = useWindowDimensions();
   const panelStyle = { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.sm };
 
-  useEffect(() => {
-    if (disclosure.isOpen) Keyboard.dismiss();
-  }, [disclosure.isOpen]);
-
   function renderOption({ key, isChecked, onPress, ...row }: SheetOption) {
     function selectOption() {
       disclosure.close();
@@ -53,7 +49,7 @@ export function OptionSheet({ title, disclosure, options, onEndReached }: Option
   }
 
   return (
-    <Portal>
+    <ModalPortal isOpen={disclosure.isOpen}>
       <Modal
         visible={disclosure.isOpen}
         onDismiss={disclosure.close}
@@ -75,7 +71,7 @@ export function OptionSheet({ title, disclosure, options, onEndReached }: Option
           style={{ maxHeight: height * MAX_LIST_HEIGHT_FRACTION }}
         />
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 
@@ -93,5 +89,5 @@ const styles = StyleSheet.create({
     paddingRight: 3,
     paddingTop: spacing.sm,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, minWidth: 0, marginVertical: spacing.sm },
 });

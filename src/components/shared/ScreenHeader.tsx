@@ -29,6 +29,11 @@ export function ScreenHeader(props: ScreenHeaderProps) {
   const insets = useSafeAreaInsets();
   const isTopLevel = navigationIcon === 'none';
 
+  function closeScreen() {
+    // The second press of a double press would close the screen below too.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <View style={{ backgroundColor: colors.header, paddingTop: insets.top }}>
       <View style={styles.bar}>
@@ -37,7 +42,7 @@ export function ScreenHeader(props: ScreenHeaderProps) {
             icon={navigationIcon === 'back' ? 'arrow-left' : 'close'}
             label={t(`common.${navigationIcon}`)}
             color="onHeader"
-            onPress={onNavigationPress ?? navigation.goBack}
+            onPress={onNavigationPress ?? closeScreen}
           />
         )}
         <View style={[styles.title, isTopLevel && styles.topLevelTitle]}>

@@ -1,19 +1,20 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { CONTENT_GAP, spacing } from '@/theme/spacing';
 
-interface ScrollContentProps extends Pick<ScrollViewProps, 'onScroll'> {
+interface ScrollContentProps extends Pick<ScrollViewProps, 'onScroll' | 'onLayout'> {
+  ref?: Ref<ScrollView>;
   /** A full-width `Hero` that scrolls with the content. */
   hero?: ReactNode;
   children: ReactNode;
 }
 
-export function ScrollContent({ hero, onScroll, children }: ScrollContentProps) {
+export function ScrollContent({ hero, children, ...scrollProps }: ScrollContentProps) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      onScroll={onScroll}
+      {...scrollProps}
       scrollEventThrottle={32}
       contentContainerStyle={styles.container}
     >

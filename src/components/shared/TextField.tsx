@@ -5,7 +5,7 @@ import {
   useController,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { countCharacters } from '@/domain/edits';
@@ -14,7 +14,7 @@ import { useColors } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
 
-interface TextFieldProps<Values extends FieldValues> {
+interface TextFieldProps<Values extends FieldValues> extends Pick<ViewProps, 'onLayout'> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;
@@ -25,6 +25,7 @@ interface TextFieldProps<Values extends FieldValues> {
   isMultiline?: boolean;
   autoFocus?: boolean;
   onSubmit?: () => void;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
 export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>) {
@@ -33,13 +34,13 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
   const { t } = useTranslation();
   const colors = useColors();
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value, onChange },
     fieldState: { invalid },
   } = useController({ control, name });
   const helperColor = invalid ? 'error' : 'secondaryText';
 
   return (
-    <View style={styles.field}>
+    <View onLayout={props.onLayout} style={styles.field}>
       <AppText variant="heading">{label}</AppText>
       <TextInput
         ref={ref}
@@ -52,7 +53,8 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
         autoFocus={autoFocus}
         returnKeyType={isMultiline ? 'default' : 'done'}
         onChangeText={onChange}
-        onBlur={onBlur}
+        onFocus={() => props.onFocusChange?.(true)}
+        onBlur={() => props.onFocusChange?.(false)}
         onSubmitEditing={() => onSubmit?.()}
         outlineStyle={styles.outline}
         contentStyle={isMultiline && styles.multilineContent}

@@ -18,7 +18,11 @@ export function ChangesScreen({ navigation, route }: TabScreenProps<'Changes'>) 
   const scans = usePagedItems(scansQuery).items;
 
   const afterScanId = route.params.afterScanId ?? scans[0]?.id;
-  const beforeScanId = route.params.beforeScanId ?? scans.find(({ id }) => id !== afterScanId)?.id;
+  // `scans` is newest first. Without a preceding scan in it, the comparison is with the latest.
+  const otherScan =
+    scans[scans.findIndex(({ id }) => id === afterScanId) + 1] ??
+    scans.find(({ id }) => id !== afterScanId);
+  const beforeScanId = route.params.beforeScanId ?? otherScan?.id;
   const range = beforeScanId && afterScanId ? { beforeScanId, afterScanId } : null;
   const comparisonQuery = useCompareScansQuery(range ?? skipToken);
 

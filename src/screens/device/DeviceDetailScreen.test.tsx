@@ -141,9 +141,18 @@ describe('with an unconfirmed identity', () => {
 
   it('opens a new unreviewed device when the user splits', async () => {
     await pressButton('A different one');
-    await pressButton('Create new device');
+    await pressButton('List as new');
 
     expect(screen.getByRole('heading', { name: 'Unknown device' })).toBeVisible();
     expect(screen.getByRole('radio', { name: 'Unreviewed' })).toBeChecked();
   });
+});
+
+it.each(['Unknown', 'Suspicious'])('offers guidance for the review status %s', async (status) => {
+  await openAfterScans('study-laptop', [LAPTOP]);
+
+  await pressControl('radio', status);
+  await pressButton('Find it or block it');
+
+  expect(screen.getByText('Blocking depends on your router')).toBeVisible();
 });

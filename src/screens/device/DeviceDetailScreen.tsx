@@ -12,17 +12,16 @@ import { MergeSuggestionNotice } from '@/components/device/MergeSuggestionNotice
 import { NamesSection } from '@/components/device/NamesSection';
 import { NoteSection } from '@/components/device/NoteSection';
 import { PortsSection } from '@/components/device/PortsSection';
-import { ReviewStatusChips } from '@/components/device/ReviewStatusChips';
+import { ReviewStatusSection } from '@/components/device/ReviewStatusSection';
 import { DeviceFindingsSection } from '@/components/security/DeviceFindingsSection';
 import { QueryFallback } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollContent } from '@/components/shared/ScrollContent';
-import { isFinding } from '@/domain/security/outcomes';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatDeviceName } from '@/i18n/deviceText';
 import type { TabScreenProps } from '@/navigation/types';
-import { useGetDeviceDetailQuery, useUpdateDeviceMutation } from '@/store/api/devicesApi';
+import { useGetDeviceDetailQuery } from '@/store/api/devicesApi';
 
 /** The scroll offset at which the hero's title has passed under the header. */
 const HERO_TITLE_OFFSET = 40;
@@ -32,7 +31,6 @@ export function DeviceDetailScreen({ navigation, route }: TabScreenProps<'Device
   const now = useCurrentTime();
   const menu = useDisclosure();
   const [isHeroHidden, setIsHeroHidden] = useState(false);
-  const [updateDevice] = useUpdateDeviceMutation();
   const query = useGetDeviceDetailQuery(route.params.deviceId);
   const device = query.data;
 
@@ -46,7 +44,7 @@ export function DeviceDetailScreen({ navigation, route }: TabScreenProps<'Device
 
   const deviceId = device.id;
   const [mergeSuggestion] = device.mergeSuggestions;
-  const hasFindings = device.checks.some(isFinding);
+  const hasFailedCheck = device.checks.some(({ outcome }) => outcome === 'fail');
   const findingsSection = <DeviceFindingsSection checks={device.checks} />;
   const editDevice = () =>
     navigation.navigate('DeviceEdit', { deviceId, initialField: 'customName' });
@@ -68,19 +66,16 @@ export function DeviceDetailScreen({ navigation, route }: TabScreenProps<'Device
         {device.identityUnconfirmed ? (
           <IdentityNotice device={device} />
         ) : (
-          <ReviewStatusChips
-            value={device.reviewStatus}
-            onChange={(reviewStatus) => updateDevice({ deviceId, edits: { reviewStatus } })}
-          />
+          <ReviewStatusSection device={device} />
         )}
         <DeviceFacts device={device} />
         {mergeSuggestion && <MergeSuggestionNotice device={device} suggestion={mergeSuggestion} />}
-        {hasFindings && findingsSection}
+        {hasFailedCheck && findingsSection}
         {!device.isThisPhone && <EstimateSection device={device} />}
         <NoteSection device={device} />
         <NamesSection device={device} now={now} />
         {!device.isThisPhone && <PortsSection ports={device.ports} />}
-        {!hasFindings && !device.isThisPhone && findingsSection}
+        {!hasFailedCheck && !device.isThisPhone && findingsSection}
         <DeviceHistorySection device={device} now={now} />
         <MergedRecordsSection records={device.mergedRecords} now={now} />
         <DeviceActions device={device} menu={menu} />

@@ -60,7 +60,7 @@ export function ObservationScreen({ navigation, route }: TabScreenProps<'Observa
             <Button
               variant="outlined"
               label={t('observation.openScan')}
-              onPress={() => navigation.push('ScanResult', { scanId: observation.scanId })}
+              onPress={() => navigation.navigate('ScanResult', { scanId: observation.scanId })}
             />
           </ScrollContent>
         )}

@@ -35,7 +35,7 @@ export function ObservationsScreen({ navigation, route }: TabScreenProps<'Observ
         chips={
           identityUnconfirmed ? [{ label: t('device.unconfirmedIdentity'), tone: 'warning' }] : []
         }
-        onPress={() => navigation.push('Observation', { scanId, deviceId })}
+        onPress={() => navigation.navigate('Observation', { scanId, deviceId })}
       />
     );
   }

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
 import { LastScanSection } from '@/components/home/LastScanSection';
@@ -5,12 +6,14 @@ import { NetworkHero } from '@/components/home/NetworkHero';
 import { RecentChangesSection } from '@/components/home/RecentChangesSection';
 import { PlanBadge } from '@/components/plan/PlanBadge';
 import { PlanNotice } from '@/components/plan/PlanNotice';
+import { ReviewLink } from '@/components/review/ReviewLink';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { LocationNotice } from '@/components/shared/LocationNotice';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useListDevicesQuery } from '@/store/api/devicesApi';
 import { useGetHomeOverviewQuery } from '@/store/api/networksApi';
 import { useGetWifiInfoQuery } from '@/store/api/systemApi';
 import type { NetworkOverview } from '@/types/scanViews';
@@ -18,6 +21,9 @@ import type { NetworkOverview } from '@/types/scanViews';
 function Overview({ overview, hasWifi }: { overview: NetworkOverview | null; hasWifi: boolean }) {
   const { t } = useTranslation();
   const now = useCurrentTime();
+  const { currentData: devices = [] } = useListDevicesQuery(
+    overview?.network.reviewCount ? overview.network.id : skipToken,
+  );
 
   if (!overview?.lastScan) {
     const firstUseKey = hasWifi ? 'empty' : 'emptyOffline';
@@ -31,6 +37,7 @@ function Overview({ overview, hasWifi }: { overview: NetworkOverview | null; has
   return (
     <>
       <LastScanSection scan={lastScan} reviewCount={network.reviewCount} now={now} />
+      <ReviewLink devices={devices} />
       <RecentChangesSection networkId={network.id} changes={recentChanges} now={now} />
     </>
   );

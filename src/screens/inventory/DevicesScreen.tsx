@@ -91,6 +91,7 @@ export function DevicesScreen({ navigation, route }: TabScreenProps<'Devices'>) 
             <EmptyInventory />
           ) : (
             <InventoryList
+              key={network.id}
               entries={entries}
               sortOrder={sortOrder}
               filter={route.params?.filter ?? 'all'}

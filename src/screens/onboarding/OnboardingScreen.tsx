@@ -37,6 +37,8 @@ export function OnboardingScreen({ navigation, route }: RootScreenProps<'Onboard
     if (page === 'location') await requestLocation();
     if (page === 'notifications') await requestNotifications();
     if (page === 'localNetwork') await requestLocalNetwork();
+    // The first press of a double press has already opened the next page.
+    if (!navigation.isFocused()) return;
 
     const nextPage = pages[pageIndex + 1];
     if (nextPage) navigation.push('Onboarding', { page: nextPage });

@@ -49,3 +49,14 @@ it('says when only part of a large subnet was scanned', async () => {
 
   expect(screen.getByText('Part of a large network')).toBeVisible();
 });
+
+it('states a single kind of change once', async () => {
+  const services = createTestServices();
+  await recordScan(services, [GATEWAY]);
+  await recordScan(services, [GATEWAY, VISITOR]);
+  await renderApp(services);
+
+  await pressButton('View');
+
+  expect(screen.getAllByText(/^1 (new|change)/)).toHaveLength(1);
+});

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeviceRow } from '@/components/device/DeviceRow';
 import { useReportAction } from '@/components/reports/useReportAction';
+import { ReviewLink } from '@/components/review/ReviewLink';
 import { ChangesLink } from '@/components/scan/ChangesLink';
 import { ScanNotices } from '@/components/scan/ScanNotices';
 import { ScoreLink } from '@/components/security/ScoreLink';
@@ -52,6 +53,9 @@ export function ScanResultScreen({ route }: TabScreenProps<'ScanResult'>) {
                 <ScanNotices scan={result.scan} />
                 <ScoreLink scan={result.scan} />
                 <ChangesLink result={result} now={now} />
+                {!result.previousScan && (
+                  <ReviewLink devices={result.entries.map(({ device }) => device)} />
+                )}
               </>
             }
             groups={[
