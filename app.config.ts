@@ -30,6 +30,8 @@ const UNUSED_LIBRARY_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.VIBRATE',
+  // From react-native-tcp-socket, for its `interface` option.
+  'android.permission.CHANGE_NETWORK_STATE',
   // From expo-application.
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   // From expo-notifications: push messages and launcher badge counts.
@@ -79,8 +81,11 @@ const plugins: ExpoConfig['plugins'] = [
   // First in the list, because the plugins' file changes are applied in reverse order.
   './plugins/withoutUnusedIosCapabilities',
   './plugins/withAndroidBackup',
+  './plugins/withIosHeadlessStart',
   '@react-native-vector-icons/material-design-icons',
   'expo-background-task',
+  // An app that is built with Xcode 27 and lacks the scene life cycle terminates at launch.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   [
     'expo-location',
     {

@@ -37,7 +37,7 @@ const nodeProject = {
   ...sharedOptions,
   displayName: 'node',
   testEnvironment: 'node',
-  testMatch: ['<rootDir>/{src,dev,bench}/**/*.test.ts'],
+  testMatch: ['<rootDir>/{src,dev,bench,plugins}/**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/src/platform/'],
 };
 

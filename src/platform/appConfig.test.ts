@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import bonjourServiceTypes from '@/config/bonjourServiceTypes.json';
@@ -34,6 +35,18 @@ describe('Android manifest', () => {
     ]);
   });
 
+  it('requests or removes each permission that react-native-tcp-socket declares', () => {
+    const manifestPath =
+      require.resolve('react-native-tcp-socket/android/src/main/AndroidManifest.xml');
+    const libraryPermissions = readFileSync(manifestPath, 'utf8').match(
+      /android\.permission\.\w+/g,
+    );
+
+    const permissions = manifest['uses-permission'].map((element) => element.$['android:name']);
+
+    expect(permissions).toEqual(expect.arrayContaining(libraryPermissions));
+  });
+
   it('uses the backup rules that include the database', () => {
     expect(manifest.application[0].$).toMatchObject({
       'android:allowBackup': 'true',
@@ -56,6 +69,10 @@ describe('iOS property lists', () => {
 
   it('declares every Bonjour type that the scanner browses', () => {
     expect(ios.infoPlist.NSBonjourServices).toEqual(expect.arrayContaining(bonjourServiceTypes));
+  });
+
+  it('adopts the scene life cycle, without which an Xcode 27 build cannot launch', () => {
+    expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations');
   });
 
   it('has only the processing background mode', () => {
