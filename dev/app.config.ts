@@ -12,6 +12,9 @@ const config: ExpoConfig = {
   version,
   userInterfaceStyle,
   platforms: ['android', 'ios', 'web'],
+  // The `a` and `i` keys of `expo start` open the development build by these ids.
+  android: { package: rootConfig.android?.package },
+  ios: { bundleIdentifier: rootConfig.ios?.bundleIdentifier },
   web: { favicon: '../assets/images/icon.png' },
 };
 
