@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { it } from 'node:test';
 
 import { range } from 'es-toolkit';
@@ -84,6 +85,27 @@ it('releases the unsent bytes of an aborted download', async (context) => {
   download.destroy();
 
   await waitUntil(async () => (await downloadBytes(url, MAX_DOWNLOAD_BYTES / 2)) === 200);
+});
+
+it('releases the bytes of a pipelined download whose connection closes first', async (context) => {
+  const { url } = await startTestServer(context, limitBytes(2 * MAX_DOWNLOAD_BYTES));
+  const { hostname, port } = new URL(url);
+  const socket = connect(Number(port), hostname);
+  const requestText = `GET /speed/down?bytes=${MAX_DOWNLOAD_BYTES} HTTP/1.1\r\nHost: api\r\n\r\n`;
+  socket.write(requestText.repeat(2));
+  await once(socket, 'readable');
+
+  socket.destroy();
+
+  await waitUntil(async () => (await downloadBytes(url, MAX_DOWNLOAD_BYTES)) === 200);
+});
+
+it('counts no bytes for a HEAD request', async (context) => {
+  const { url } = await startTestServer(context, limitBytes(1000));
+
+  await fetch(`${url}/speed/down?bytes=1000`, { method: 'HEAD' });
+
+  assert.equal(await downloadBytes(url, 1000), 200);
 });
 
 it('releases the unreceived bytes of an aborted upload', async (context) => {

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { pipeline } from 'node:stream/promises';
 
 import type { RequestHandler } from 'express';
@@ -26,6 +27,13 @@ export function createDownloadHandler(transferLimiter: TransferLimiter): Request
 
   return async (request, response) => {
     const { bytes: byteCount } = parseInput(querySchema, request.query);
+    const headers = { 'Content-Type': 'application/octet-stream', 'Content-Length': byteCount };
+    // Express routes HEAD here, and its response transfers none of the bytes.
+    if (request.method === 'HEAD') {
+      response.set(headers).end();
+      return;
+    }
+
     const releaseBytes = await transferLimiter.reserveBytes(request, byteCount);
     let sentBytes = 0;
 
@@ -37,9 +45,9 @@ export function createDownloadHandler(transferLimiter: TransferLimiter): Request
       }
     }
 
-    response.type('application/octet-stream').set('Content-Length', String(byteCount));
     try {
-      await pipeline(generateChunks, response);
+      // A pipelined response that is still queued gets no event when its connection closes.
+      await Promise.race([pipeline(generateChunks, response.set(headers)), once(request, 'close')]);
     } catch {
       // Only the connection can fail, and the app aborts its downloads at the end of a test.
       request.log.debug({ sentBytes }, 'The client aborted the download');
