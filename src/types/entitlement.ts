@@ -34,7 +34,6 @@ const storedPurchaseSchema = z.object({
       status: z.enum(['active', 'expired']),
       expiresAt: z.number().nullable(),
       verifiedAt: z.number(),
-      stopwatch: stopwatchSchema,
     })
     .nullable(),
   /** Set while the most recent attempt has failed. */

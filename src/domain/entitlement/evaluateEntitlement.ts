@@ -17,8 +17,7 @@ type PurchaseStatus = (typeof STATUS_PRIORITY)[number];
 function getPurchaseStatus({ verification }: StoredPurchase, now: number): PurchaseStatus {
   if (!verification) return 'unverified';
   if (verification.status === 'expired') return 'expired';
-  const { elapsedMs } = advanceStopwatch(verification.stopwatch, now);
-  return elapsedMs < GRACE_PERIOD_MS ? 'active' : 'unverified';
+  return now - verification.verifiedAt < GRACE_PERIOD_MS ? 'active' : 'unverified';
 }
 
 /** The access rule. With several purchases it describes the best one. */

@@ -4,8 +4,6 @@ import { REFUSAL_RETRY_DELAY_MS, VERIFICATION_INTERVAL_MS } from '@/config/plan'
 import type { Purchase } from '@/types/api';
 import type { StoredPurchase } from '@/types/entitlement';
 
-import { advanceStopwatch } from './stopwatch';
-
 /** `ownedPurchases` are those that the store lists at present. */
 export function isVerificationDue(
   { productId, verification, failure }: StoredPurchase,
@@ -20,5 +18,6 @@ export function isVerificationDue(
   // Google Play resumes a subscription under its old token once a failed payment is settled.
   const isOwned = ownedPurchases.some((purchase) => purchase.productId === productId);
   if (verification.status === 'expired' && !isOwned) return false;
-  return advanceStopwatch(verification.stopwatch, now).elapsedMs >= VERIFICATION_INTERVAL_MS;
+  // `verifiedAt` is in the future after the clock was set back.
+  return !inRange(now - verification.verifiedAt, VERIFICATION_INTERVAL_MS);
 }

@@ -1,4 +1,3 @@
-import { GRACE_PERIOD_MS } from '@/config/plan';
 import type { Purchase, VerifyResponse } from '@/types/api';
 import {
   ENTITLEMENT_RECORD_VERSION,
@@ -21,21 +20,9 @@ export function createRecord(trialStart: number): EntitlementRecord {
   };
 }
 
-function advancePurchase(purchase: StoredPurchase, now: number): StoredPurchase {
-  if (!purchase.verification) return purchase;
-  const stopwatch = advanceStopwatch(purchase.verification.stopwatch, now);
-  // Such a reading can come from a clock that is wrongly ahead. Correcting it restores the plan.
-  if (stopwatch.elapsedMs >= GRACE_PERIOD_MS) return purchase;
-  return { ...purchase, verification: { ...purchase.verification, stopwatch } };
-}
-
-/** Adds a clock reading to the trial and to each grace period. */
+/** Adds a clock reading to the trial. */
 export function advanceRecord(record: EntitlementRecord, now: number): EntitlementRecord {
-  return {
-    ...record,
-    trialStopwatch: advanceStopwatch(record.trialStopwatch, now),
-    purchases: record.purchases.map((purchase) => advancePurchase(purchase, now)),
-  };
+  return { ...record, trialStopwatch: advanceStopwatch(record.trialStopwatch, now) };
 }
 
 export function addPurchase(
@@ -62,10 +49,7 @@ function convertResult(result: VerificationResult, now: number): Partial<StoredP
   if (result.status === 'failed') return { failure: { reason: result.reason, failedAt: now } };
   const { plan, status } = result;
   const expiresAt = result.expiresAt === null ? null : Date.parse(result.expiresAt);
-  return {
-    verification: { plan, status, expiresAt, verifiedAt: now, stopwatch: startStopwatch(now) },
-    failure: null,
-  };
+  return { verification: { plan, status, expiresAt, verifiedAt: now }, failure: null };
 }
 
 /** Has no effect if `purchaseToken` was replaced during the request. */

@@ -10,7 +10,8 @@ export function startStopwatch(now: number): Stopwatch {
  */
 export function advanceStopwatch(stopwatch: Stopwatch, now: number): Stopwatch {
   const { elapsedMs, latestTime, previousTime } = stopwatch;
-  const intervalStart = now >= latestTime ? latestTime : previousTime;
+  // A corrected clock can read less than `latestTime`, so the nearer reading starts the interval.
+  const intervalStart = latestTime - now < now - previousTime ? latestTime : previousTime;
   return {
     elapsedMs: elapsedMs + Math.max(0, now - intervalStart),
     latestTime: Math.max(latestTime, now),

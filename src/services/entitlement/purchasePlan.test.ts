@@ -1,3 +1,4 @@
+import { REFUSAL_RETRY_DELAY_MS } from '@/config/plan';
 import { PAID_PLANS, PRODUCT_IDS } from '@/types/api';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { endTrial } from '@dev/testing/endTrial';
@@ -64,6 +65,52 @@ it('activates a pending purchase that completes later', async () => {
     status: 'active',
     hasPendingPurchase: false,
   });
+});
+
+describe('with a monthly plan in the store account', () => {
+  async function listOwnedProductIds() {
+    return (await services.billing.currentPurchases()).map(({ productId }) => productId);
+  }
+
+  beforeEach(() => {
+    services.billing.addPurchase(PRODUCT_IDS.monthly);
+  });
+
+  it.each([
+    ['success', 'active'],
+    ['refused', 'purchaseRefused'],
+    ['offline', 'offline'],
+  ])('sells no second subscription when verification ends with %s', async (outcome, expected) => {
+    services.verificationApi.outcome = outcome;
+
+    expect(await purchasePlan(services, 'yearly')).toBe(expected);
+    expect(await listOwnedProductIds()).toEqual([PRODUCT_IDS.monthly]);
+  });
+
+  it('sells another subscription when that plan has expired', async () => {
+    services.verificationApi.outcome = 'expired';
+
+    await purchasePlan(services, 'yearly');
+
+    expect(await listOwnedProductIds()).toContain(PRODUCT_IDS.yearly);
+  });
+
+  it('sells the lifetime plan', async () => {
+    await purchasePlan(services, 'lifetime');
+
+    expect(await listOwnedProductIds()).toContain(PRODUCT_IDS.lifetime);
+  });
+});
+
+it('activates a purchase that the server refused while its payment was pending', async () => {
+  services.verificationApi.outcome = 'refused';
+  await purchasePlan(services, 'monthly');
+  services.verificationApi.outcome = 'success';
+  services.clock.advanceTime(REFUSAL_RETRY_DELAY_MS);
+
+  await verifyPlanIfDue(services);
+
+  expect(await hasAccess(services)).toBe(true);
 });
 
 it('does not start a purchase when the record cannot be read', async () => {

@@ -2,8 +2,9 @@ import { type PaidPlan, PRODUCT_IDS, type Purchase } from '@/types/api';
 import type { PlanOutcome } from '@/types/entitlement';
 import type { Services } from '@/types/services';
 
-import { loadRecord, updateRecord } from './recordStorage';
+import { updateRecord } from './recordStorage';
 import { storePurchases } from './storePurchases';
+import { syncPurchases } from './syncPurchases';
 import { verifyStoredPurchases } from './verifyStoredPurchases';
 
 /** Stores `purchase` before verifying it, so that it outlasts a failed request or a crash. */
@@ -20,9 +21,21 @@ async function activatePurchase(services: Services, purchase: Purchase): Promise
   }
 }
 
+/** Verifies the account's purchases beside which `plan` would be a second payment. */
+async function verifyOverlappingPurchases(
+  services: Services,
+  plan: PaidPlan,
+): Promise<PlanOutcome> {
+  const overlappingIds = (await syncPurchases(services))
+    .map(({ productId }) => productId)
+    .filter((productId) => plan !== 'lifetime' || productId === PRODUCT_IDS.lifetime);
+  return verifyStoredPurchases(services, ({ productId }) => overlappingIds.includes(productId));
+}
+
 export async function purchasePlan(services: Services, plan: PaidPlan): Promise<PlanOutcome> {
   // An unreadable record rejects here, before the user is charged.
-  await loadRecord(services);
+  const ownedOutcome = await verifyOverlappingPurchases(services, plan);
+  if (ownedOutcome !== 'nothingToVerify' && ownedOutcome !== 'expired') return ownedOutcome;
 
   const productId = PRODUCT_IDS[plan];
   const result = await services.billing.purchase(productId).catch(() => null);

@@ -1,25 +1,17 @@
 import { ATTESTATION_TIMEOUT_MS } from '@/config/plan';
 import type { VerificationResult } from '@/domain/entitlement/record';
-import type { Attestation, Purchase, VerifyResponse } from '@/types/api';
+import type { Purchase, VerifyResponse } from '@/types/api';
 import type { VerificationFailure } from '@/types/entitlement';
 import { RequestError } from '@/types/errors';
 import type { Services } from '@/types/services';
 
-function createAttestation({ attestation }: Services, purchase: Purchase): Promise<Attestation> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`createAttestation exceeded ${ATTESTATION_TIMEOUT_MS} ms`)),
-      ATTESTATION_TIMEOUT_MS,
-    );
-    attestation
-      .createAttestation(purchase)
-      .finally(() => clearTimeout(timer))
-      .then(resolve, reject);
-  });
-}
+import { waitWithTimeout } from './waitWithTimeout';
 
 async function sendRequest(services: Services, purchase: Purchase): Promise<VerifyResponse> {
-  const attestation = await createAttestation(services, purchase);
+  const attestation = await waitWithTimeout(
+    services.attestation.createAttestation(purchase),
+    ATTESTATION_TIMEOUT_MS,
+  );
   return services.verificationApi.verifyPurchase({ ...purchase, attestation });
 }
 

@@ -37,10 +37,8 @@ it('verifies again after 24 hours', async () => {
   expect(await countRequestsAfter(1)).toBe(1);
 });
 
-it('keeps verifying daily after the clock is set back', async () => {
-  await countRequestsAfter(-365 * DAY_MS);
-
-  expect(await countRequestsAfter(DAY_MS)).toBe(1);
+it('verifies at once after the clock is set back', async () => {
+  expect(await countRequestsAfter(-365 * DAY_MS)).toBe(1);
 });
 
 it('sends one request for overlapping calls', async () => {
@@ -111,4 +109,14 @@ it('abandons an attestation after 60 seconds and keeps the plan', async () => {
     status: 'active',
     verificationFailure: 'attestationUnavailable',
   });
+});
+
+it('verifies a stored purchase when the store never lists its purchases', async () => {
+  jest.useFakeTimers();
+  jest.spyOn(services.billing, 'currentPurchases').mockReturnValue(new Promise(() => {}));
+
+  const requestCount = countRequestsAfter(DAY_MS);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(await requestCount).toBe(1);
 });
