@@ -13,6 +13,8 @@ export class FakeSpeedApi implements SpeedApi {
   mbps = { download: 80, upload: 20 };
   /** The round-trip time of a ping by its index, or null for no reply. */
   getRttMs: (pingIndex: number) => number | null = () => 14;
+  /** The part of each transfer in which it uses no bandwidth. */
+  transferLatencyMs = 0;
   /** While set, each request fails with it. */
   failure: RequestFailure | null = null;
   pingCount = 0;
@@ -40,6 +42,7 @@ export class FakeSpeedApi implements SpeedApi {
     signal: AbortSignal,
   ): Promise<void> {
     this.requestedSizes[direction].push(byteCount);
+    if (this.transferLatencyMs > 0) await this.simulateDelay(this.transferLatencyMs, signal);
     this.pendingTransferCount += 1;
     try {
       let remainingBytes = byteCount;

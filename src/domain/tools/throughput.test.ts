@@ -21,12 +21,12 @@ it('counts a transfer whose duration is below the clock’s resolution', () => {
 });
 
 it.each([
-  ['scales to targetMs', 500, 100_000, 200_000],
+  ['scales to targetMs without the latency', 600, 100_000, 200_000],
   ['grows at most fourfold', 0, 100_000, 400_000],
-  ['shrinks after a slow request', 4000, 100_000, 25_000],
+  ['shrinks after a slow request', 4100, 100_000, 25_000],
   ['stops at maxBytes', 100, 900_000, 1_000_000],
 ])('the next request size %s', (_name, endMs, byteCount, expected) => {
-  expect(calculateNextRequestBytes({ startMs: 0, endMs, byteCount }, 1000, 1_000_000)).toBe(
-    expected,
-  );
+  const options = { targetMs: 1000, latencyMs: 100, maxBytes: 1_000_000 };
+
+  expect(calculateNextRequestBytes({ startMs: 0, endMs, byteCount }, options)).toBe(expected);
 });

@@ -15,13 +15,14 @@ export interface Transfer {
   byteCount: number;
 }
 
-/** The size that would last `targetMs` at the speed of `previous`. */
+/** The size whose bytes would take `targetMs` at the speed of `previous`. */
 export function calculateNextRequestBytes(
   previous: Transfer,
-  targetMs: number,
-  maxBytes: number,
+  { targetMs, latencyMs, maxBytes }: { targetMs: number; latencyMs: number; maxBytes: number },
 ): number {
-  const growth = Math.min(targetMs / (previous.endMs - previous.startMs), MAX_REQUEST_GROWTH);
+  // Counting the round trip would keep requests small on a distant server or a satellite link.
+  const transferMs = Math.max(previous.endMs - previous.startMs - latencyMs, 0);
+  const growth = Math.min(targetMs / transferMs, MAX_REQUEST_GROWTH);
   return clamp(Math.round(previous.byteCount * growth), MIN_REQUEST_BYTES, maxBytes);
 }
 

@@ -13,7 +13,8 @@ export async function confirmMonitoredNetwork(
   { wifi, signal }: { wifi: WifiInfo; signal: AbortSignal },
 ): Promise<Network | null> {
   const { database, scanProbe } = services;
-  const networks = await database.withConnection((sql) => listNetworksOnSubnet(sql, wifi));
+  const listNetworks = () => database.withConnection((sql) => listNetworksOnSubnet(sql, wifi));
+  const networks = await listNetworks();
   const bssidMatches = networks.filter((network) => isKnownBssid(network, wifi));
   if (bssidMatches.length > 0) return bssidMatches.find(({ isMonitored }) => isMonitored) ?? null;
 
@@ -29,6 +30,11 @@ export async function confirmMonitoredNetwork(
   const hosts = await services.wifi.withWifiRoute(() =>
     scanProbe.identifyHosts({ wifi, addresses, signal }),
   );
-  const hasNetworkChanged = detectNetworkChange(wifi, await services.wifi.getWifiInfo()) !== null;
-  return hasNetworkChanged ? null : confirmNetwork(candidates, hosts);
+  if (detectNetworkChange(wifi, await services.wifi.getWifiInfo()) !== null) return null;
+
+  // During the requests the user can deselect or delete the network, or restore a backup.
+  const confirmedId = confirmNetwork(candidates, hosts)?.id;
+  return (
+    (await listNetworks()).find(({ id, isMonitored }) => id === confirmedId && isMonitored) ?? null
+  );
 }

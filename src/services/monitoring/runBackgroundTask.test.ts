@@ -7,6 +7,8 @@ import { runScan } from '@/services/scan/runScan';
 import { startPausedScan } from '@/services/scan/testing/partialScans';
 import { listChanges } from '@/services/scan/testing/queries';
 import { getSettings } from '@/services/settings/settings';
+import { cancelActiveTest } from '@/services/tools/runInternetTest';
+import { runSpeedTest } from '@/services/tools/runSpeedTest';
 import { buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
 import { endTrial } from '@dev/testing/endTrial';
 import {
@@ -19,6 +21,7 @@ import { recordScan } from '@dev/testing/recordScan';
 import { GATEWAY, PRINTER, VISITOR } from '@dev/testing/testHosts';
 
 import { cancelBackgroundRuns } from './backgroundRuns';
+import { setNetworkMonitored } from './setNetworkMonitored';
 import { stopMonitoring } from './stopMonitoring';
 
 let services;
@@ -98,6 +101,35 @@ describe('a skipped run', () => {
 
     expect(outcome).toEqual({ kind: 'notStarted', reason: 'scanInProgress' });
     expect(await manualScan.outcome).toMatchObject({ status: 'completed' });
+  });
+
+  it('leaves the connection to a speed test that starts during the confirmation', async () => {
+    let speedTest;
+    jest.spyOn(services.scanProbe, 'identifyHosts').mockImplementation(async () => {
+      speedTest = runSpeedTest(services, { isMobileDataAllowed: false });
+      return HOME_HOSTS;
+    });
+
+    await recordBackgroundRun(services, HOME_HOSTS);
+    cancelActiveTest(services);
+    await speedTest;
+
+    expect(services.scanProbe.scanCount).toBe(0);
+  });
+
+  it.each([
+    ['deleted', (networkId) => deleteNetwork(services, networkId)],
+    ['deselected', (networkId) => setNetworkMonitored(services, { networkId, isMonitored: false })],
+  ])('sweeps no network that is %s during its confirmation', async (_description, editNetwork) => {
+    const [network] = await listNetworks(services);
+    jest.spyOn(services.scanProbe, 'identifyHosts').mockImplementation(async () => {
+      await editNetwork(network.id);
+      return HOME_HOSTS;
+    });
+
+    await recordBackgroundRun(services, HOME_HOSTS);
+
+    expect(services.scanProbe.scanCount).toBe(0);
   });
 
   it('records nothing while monitoring is off', async () => {

@@ -1,10 +1,10 @@
 import { once } from 'es-toolkit';
 
 import { hasAccess } from '@/services/entitlement/access';
-import { getActiveScan } from '@/services/scan/activeScan';
 import { failInterruptedScans } from '@/services/scan/failInterruptedScans';
 import { runScan } from '@/services/scan/runScan';
 import { saveEarlyResults } from '@/services/scan/saveEarlyResults';
+import { isScanOrTestActive } from '@/services/tools/runInternetTest';
 import type { BackgroundOutcome, ConfirmedWifi } from '@/types/monitoring';
 import type { Services } from '@/types/services';
 
@@ -37,12 +37,14 @@ export async function scanMonitoredNetwork(
 
   // runScan checks these too, but only after the confirmation has sent its requests.
   if (!(await hasAccess(services))) return { kind: 'notStarted', reason: 'accessLocked' };
-  if (getActiveScan(services)) return { kind: 'notStarted', reason: 'scanInProgress' };
+  if (isScanOrTestActive(services)) return { kind: 'notStarted', reason: 'scanInProgress' };
   const wifi = await services.wifi.getWifiInfo();
   if (wifi === null) return { kind: 'notStarted', reason: 'noWifi' };
 
   const network = await confirmMonitoredNetwork(services, { wifi, signal });
   if (signal.aborted) return { kind: 'notStarted', reason: 'aborted' };
   if (network === null) return { kind: 'notStarted', reason: 'otherNetwork' };
+  // The confirmation takes seconds, in which the user can start a scan or a test.
+  if (isScanOrTestActive(services)) return { kind: 'notStarted', reason: 'scanInProgress' };
   return runBackgroundScan(services, { ...wifi, networkId: network.id }, signal);
 }

@@ -1,3 +1,5 @@
+import { delay, noop } from 'es-toolkit';
+
 import {
   SPEED_PROGRESS_INTERVAL_MS,
   STREAM_REQUEST_DURATIONS_MS,
@@ -39,6 +41,7 @@ export class ThroughputMeter {
   constructor(
     private readonly speedApi: SpeedApi,
     private readonly direction: TransferDirection,
+    private readonly latencyMs: number,
   ) {}
 
   async measureThroughput(
@@ -56,7 +59,9 @@ export class ThroughputMeter {
     }, SPEED_PROGRESS_INTERVAL_MS);
 
     try {
-      await Promise.all(STREAM_REQUEST_DURATIONS_MS.map((targetMs) => this.runStream(targetMs)));
+      await Promise.all(
+        STREAM_REQUEST_DURATIONS_MS.map((targetMs, index) => this.runStream(targetMs, index)),
+      );
     } finally {
       stopStreams();
       clearTimeout(deadlineTimer);
@@ -70,10 +75,15 @@ export class ThroughputMeter {
     throw new RequestError('timeout', `No ${this.direction} completed in ${STALLED_REQUEST_MS} ms`);
   }
 
-  private async runStream(targetMs: number): Promise<void> {
+  private async runStream(targetMs: number, streamIndex: number): Promise<void> {
     const { signal } = this.abortController;
     const { maxRequestBytes, maxTotalBytes } = TRANSFER_LIMITS[this.direction];
+    const sizeOptions = { targetMs, latencyMs: this.latencyMs, maxBytes: maxRequestBytes };
     let nextBytes = MIN_REQUEST_BYTES;
+
+    // Streams that start together wait for their responses together, which leaves the link idle.
+    const startDelayMs = (this.latencyMs * streamIndex) / (STREAM_REQUEST_DURATIONS_MS.length - 1);
+    await delay(startDelayMs, { signal }).catch(noop);
 
     while (!signal.aborted && this.requestedBytes < maxTotalBytes) {
       const byteCount = Math.min(nextBytes, maxTotalBytes - this.requestedBytes);
@@ -90,7 +100,7 @@ export class ThroughputMeter {
       this.pendingRequests.delete(request);
       this.transfers.push(transfer);
       this.completedBytes += byteCount;
-      nextBytes = calculateNextRequestBytes(transfer, targetMs, maxRequestBytes);
+      nextBytes = calculateNextRequestBytes(transfer, sizeOptions);
     }
   }
 

@@ -30,7 +30,7 @@ export async function measureSpeed(
   const latencyMs = await measureLatencyMs(speedApi, signal);
 
   reportProgress({ phase: 'download', latencyMs });
-  const download = await new ThroughputMeter(speedApi, 'download').measureThroughput(
+  const download = await new ThroughputMeter(speedApi, 'download', latencyMs).measureThroughput(
     signal,
     ({ mbps, samples }, fraction) =>
       reportProgress({ downMbps: mbps, downSamples: samples, fraction: fraction / 2 }),
@@ -38,7 +38,7 @@ export async function measureSpeed(
   const downloadFields = { downMbps: download.mbps, downSamples: download.samples };
 
   reportProgress({ phase: 'upload', fraction: 0.5, ...downloadFields });
-  const upload = await new ThroughputMeter(speedApi, 'upload').measureThroughput(
+  const upload = await new ThroughputMeter(speedApi, 'upload', latencyMs).measureThroughput(
     signal,
     ({ mbps, samples }, fraction) =>
       reportProgress({ upMbps: mbps, upSamples: samples, fraction: (1 + fraction) / 2 }),

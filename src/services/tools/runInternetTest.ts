@@ -56,12 +56,17 @@ async function measureAndSave(
   }
 }
 
+/** A scan's traffic would distort a test's figures, so the two do not overlap. */
+export function isScanOrTestActive(services: Pick<Services, 'database' | 'speedApi'>): boolean {
+  return activeTests.has(services.speedApi) || getActiveScan(services) !== undefined;
+}
+
 /** Saves a result only if the whole test ran in the foreground, on one connection, by itself. */
 export async function runInternetTest(
   services: InternetTestServices,
   test: InternetTest,
 ): Promise<TestOutcome> {
-  if (activeTests.has(services.speedApi) || getActiveScan(services)) {
+  if (isScanOrTestActive(services)) {
     return { kind: 'failed', reason: 'busy' };
   }
   const abortController = new AbortController();

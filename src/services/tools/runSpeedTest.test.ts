@@ -43,6 +43,16 @@ it.each([0.25, 20, 900])('measures a link of %d Mbps within 10%%', async (mbps) 
   expect(Math.abs(payload.upMbps / (mbps / 2) - 1)).toBeLessThan(0.1);
 });
 
+it.each([300, 650])('measures a link with %d ms of latency within 10%%', async (latencyMs) => {
+  services.speedApi.getRttMs = () => latencyMs;
+  services.speedApi.transferLatencyMs = latencyMs;
+  services.speedApi.mbps.download = 25;
+
+  const { payload } = (await runTest()).result;
+
+  expect(Math.abs(payload.downMbps / 25 - 1)).toBeLessThan(0.1);
+});
+
 it('takes the median latency without the ping that opens the connection', async () => {
   services.speedApi.getRttMs = (index) => [900, 10, 11, 12, 13, 14, 15, 16, 17, 400][index];
 
