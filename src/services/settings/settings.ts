@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import type { Services } from '@/types/services';
@@ -12,7 +13,9 @@ const serializeUpdate = pLimit(1);
 
 export async function getSettings({ settingsStorage }: SettingsServices): Promise<Settings> {
   const json = await settingsStorage.getItem(SETTINGS_KEY);
-  return settingsSchema.parse(JSON.parse(json ?? '{}'));
+  // Malformed JSON must not stop every start of the app.
+  const [, value] = attempt((): unknown => JSON.parse(json ?? '{}'));
+  return settingsSchema.parse(value ?? {});
 }
 
 export function updateSettings(
