@@ -41,6 +41,7 @@ it.each([
   ['Den\tTV', 'Den TV'],
   ['Den\u2028TV', 'Den TV'],
   ['Den \ud83d', 'Den'],
+  ['Den\udcfa 📺', 'Den 📺'],
   ['\u202eDen', 'Den'],
   ['\u200b\u200f ', ''],
   ['تلفاز\u200c الصالة', 'تلفاز\u200c الصالة'],

@@ -8,12 +8,11 @@ export const MAX_NOTE_LENGTH = 1000;
 
 const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 
-/**
- * Control characters other than tab and line feed, direction overrides, zero-width spaces and lone
- * surrogates. Native code truncates text at NUL and cannot encode a lone surrogate.
- */
-const REMOVED_CHARACTERS =
-  /[\0-\u0008\u000e-\u001f\u007f-\u009f\u200b\u202a-\u202e\u2066-\u2069\ufeff\ud800-\udfff]/gu;
+/** Control characters other than tab and line feed, direction overrides and zero-width spaces. */
+const CONTROL_CHARACTERS =
+  /[\0-\u0008\u000e-\u001f\u007f-\u009f\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
+/** Captures a valid pair. Babel's version of a `u` pattern would also match the preceding letter. */
+const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 const INVISIBLE_TEXT = /^[\s\u061c\u200c-\u200f\u2060\ufe0f]*$/;
 
 /** A flag, or a code point with its emoji modifiers and up to three joined ones. */
@@ -23,7 +22,8 @@ const CHARACTERS =
 function normalizeText(text: string): string {
   return text
     .replace(LINE_BREAKS, '\n')
-    .replace(REMOVED_CHARACTERS, '')
+    .replace(SURROGATES, '$1')
+    .replace(CONTROL_CHARACTERS, '')
     .replace(INVISIBLE_TEXT, '')
     .trim();
 }

@@ -42,6 +42,8 @@ export interface InventoryEntry extends DeviceSummary {
   knownNames: string[];
   /** Every address that the device has used, for search. */
   knownAddresses: string[];
+  /** Each record's own values, of which a merged device displays only one, for search. */
+  recordValues: Pick<DeviceSummary, 'customName' | 'macAddress' | 'note'>[];
 }
 
 export interface NameRecord extends SeenInterval {

@@ -11,7 +11,7 @@ export interface HostCandidate {
   evidence: Evidence;
 }
 
-export interface DeviceCandidate extends HostCandidate {
+interface DeviceCandidate extends HostCandidate {
   device: Device;
 }
 

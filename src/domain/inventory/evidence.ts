@@ -8,7 +8,7 @@ export interface SourcedValue {
   value: string;
 }
 
-export interface NameValue extends SourcedValue {
+interface NameValue extends SourcedValue {
   isGeneric: boolean;
 }
 

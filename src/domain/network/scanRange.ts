@@ -11,7 +11,7 @@ const POINT_TO_POINT_PREFIX_LENGTH = 31;
 
 type InterfaceAddress = Pick<WifiInfo, 'ip' | 'prefixLength'>;
 
-export interface ScanRange {
+interface ScanRange {
   /** In ascending order, including the phone's own address. */
   addresses: string[];
   /** True if the subnet is larger than a /24. */

@@ -6,7 +6,7 @@ export interface Html {
 }
 
 /** Strings and numbers are escaped; `null` and `false` render nothing. */
-export type HtmlContent = Html | string | number | null | false | HtmlContent[];
+type HtmlContent = Html | string | number | null | false | HtmlContent[];
 
 function renderContent(content: HtmlContent): string {
   if (content === null || content === false) return '';

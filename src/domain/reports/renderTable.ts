@@ -18,7 +18,7 @@ interface Column {
   widthPercent: number;
 }
 
-export interface TableCell {
+interface TableCell {
   text: string;
   /** A secondary line. */
   detail?: string | null;

@@ -20,6 +20,7 @@ function buildSearchText(entry: InventoryEntry): string {
     entry.maker,
     entry.model,
     entry.note,
+    ...entry.recordValues.flatMap(({ customName, note }) => [customName, note]),
   ];
   return normalizeSearchText(uniq(values).join('\n'));
 }
@@ -31,7 +32,8 @@ function getSearchText(entry: InventoryEntry): string {
 }
 
 function hasMacFragment(entry: InventoryEntry, macFragment: string | null): boolean {
-  return macFragment !== null && (entry.macAddress ?? '').includes(macFragment);
+  if (macFragment === null) return false;
+  return [entry, ...entry.recordValues].some(({ macAddress }) => macAddress?.includes(macFragment));
 }
 
 /** Returns the entries that match every word of `query`, in their given order. */

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 
 import { selectNetworkDevices } from '@/db/deviceRepository';
 import { requireNetwork } from '@/db/networkRepository';
@@ -20,6 +20,9 @@ export function listDevices(
       ...summarizeDevice(group, network),
       knownNames: listNameRecords(group.device).map(({ name }) => name),
       knownAddresses: uniq(group.device.ipHistory.map(({ ip }) => ip)),
+      recordValues: group.records.map((record) =>
+        pick(record, ['customName', 'macAddress', 'note']),
+      ),
     }));
   });
 }

@@ -10,7 +10,6 @@ import { evaluateDeviceChecks } from '@/domain/security/evaluateChecks';
 import type { NetworkInventory } from '@/services/networks/findMatchingNetwork';
 import { isAfterFirstScan } from '@/services/networks/isAfterFirstScan';
 import type { SqlExecutor } from '@/types/database';
-import type { Device } from '@/types/device';
 import type { DiscoveredHost } from '@/types/probe';
 import type { Observation, Scan } from '@/types/scan';
 

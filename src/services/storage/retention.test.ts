@@ -5,7 +5,7 @@ import { deleteDevice } from '@/services/devices/deleteDevice';
 import { dumpTables, findDevice } from '@/services/scan/testing/queries';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
-import { GATEWAY, TV } from '@dev/testing/testHosts';
+import { GATEWAY, TV, VISITOR } from '@dev/testing/testHosts';
 
 import { countExpiredScans, deleteExpiredScans } from './retention';
 import { createFileServices, queryRows, recordSampleData } from './testing/fixtures';
@@ -58,6 +58,16 @@ it('keeps networks, devices and tool results', async () => {
   await deleteExpiredScans(services, 30);
 
   expect(await dumpTables(services)).toMatchObject({ networks, devices, tool_results, scans: [] });
+});
+
+it('alerts only for a new device after every scan has expired', async () => {
+  const services = await recordExpiredScans(createTestServices(), 2);
+  await deleteExpiredScans(services, 30);
+
+  await recordScan(services, [GATEWAY, TV, VISITOR]);
+
+  const { id } = await findDevice(services, 'visitor-pc');
+  expect(services.notifier.scheduledBatches).toMatchObject([{ deviceIds: [id] }]);
 });
 
 it('purges a deleted device with its last scan', async () => {

@@ -27,6 +27,7 @@ export function buildEntry(overrides: Partial<InventoryEntry> = {}): InventoryEn
     lastSeen: 0,
     knownNames: [],
     knownAddresses: [ip],
+    recordValues: [],
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
-import fc from 'fast-check';
 import { uniqBy } from 'es-toolkit';
+import fc from 'fast-check';
 
 import { getActiveScan } from '@/services/scan/activeScan';
 import { cancelActiveScan } from '@/services/scan/cancelActiveScan';
