@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { AppText } from '@/components/shared/AppText';
@@ -7,6 +7,9 @@ import { Icon } from '@/components/shared/Icon';
 import { CONTENT_GAP, radius, spacing } from '@/theme/spacing';
 import { useColors } from '@/theme/ThemeProvider';
 import type { Offer } from '@/types/billing';
+
+/** Fits the longest plan title. With less width, the price moves to its own line. */
+const MIN_DESCRIPTION_WIDTH = 62;
 
 interface OfferOptionProps {
   offer: Offer;
@@ -18,6 +21,7 @@ interface OfferOptionProps {
 export function OfferOption({ offer, isChecked, isDisabled, onPress }: OfferOptionProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const frameColors = isChecked
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.border };
@@ -37,7 +41,7 @@ export function OfferOption({ offer, isChecked, isDisabled, onPress }: OfferOpti
           color={isChecked ? 'primary' : 'secondaryText'}
         />
         <View style={styles.text}>
-          <View style={styles.description}>
+          <View style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
             <AppText variant="strong">{t(`plan.offers.${offer.plan}.title`)}</AppText>
             <AppText variant="caption" color="secondaryText">
               {t(`plan.offers.${offer.plan}.detail`)}
@@ -60,8 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  description: { maxWidth: '100%', gap: 1 },
+  description: { flexGrow: 1, gap: 1 },
 });

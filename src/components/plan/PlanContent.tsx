@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ButtonProps } from '@/components/shared/Button';
+import { Button, type ButtonProps } from '@/components/shared/Button';
 import { ButtonGroup } from '@/components/shared/ButtonGroup';
 import { Hero } from '@/components/shared/Hero';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { listPurchasablePlans } from '@/domain/entitlement/listPurchasablePlans';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePlanActions } from '@/hooks/usePlanActions';
 import { describeEntitlement } from '@/i18n/planText';
 import type { Entitlement } from '@/types/entitlement';
@@ -18,10 +20,13 @@ import { UnverifiedNotice } from './UnverifiedNotice';
 
 export function PlanContent({ entitlement }: { entitlement: Entitlement }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const actions = usePlanActions();
   const { actionName, outcome, getButtonProps } = actions;
   const { status, plan } = entitlement;
-  const plans = listPurchasablePlans(entitlement);
+  const [initialStatus] = useState(status);
+  const isNewlyActive = status === 'active' && initialStatus !== 'active';
+  const plans = isNewlyActive ? [] : listPurchasablePlans(entitlement);
   const hasPurchase = status === 'active' || status === 'unverified';
   const isOutcomeShownAbove =
     (actionName === 'purchase' && outcome !== 'expired') ||
@@ -41,7 +46,11 @@ export function PlanContent({ entitlement }: { entitlement: Entitlement }) {
       icon={status === 'active' ? 'shield-check-outline' : 'shield-star-outline'}
       title={t(`plan.heading.${status}`)}
       subtitle={describeEntitlement(entitlement, 'summary')}
-    />
+    >
+      {isNewlyActive && (
+        <Button variant="header" label={t('plan.continue')} onPress={navigation.goBack} />
+      )}
+    </Hero>
   );
 
   return (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/shared/Notice';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { usePlanActions } from '@/hooks/usePlanActions';
+import { useUnlockButton } from '@/hooks/useUnlockButton';
 import { describeEntitlement } from '@/i18n/planText';
 
 import { OutcomeNotice } from './OutcomeNotice';
@@ -12,7 +12,7 @@ import { UnverifiedNotice } from './UnverifiedNotice';
 /** Explains an ended trial or plan, or prompts for verification. Otherwise renders nothing. */
 export function PlanNotice() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const unlockButton = useUnlockButton();
   const actions = usePlanActions();
   const { data: entitlement } = useEntitlement();
 
@@ -27,7 +27,7 @@ export function PlanNotice() {
       icon="lock-outline"
       title={describeEntitlement(entitlement, 'summary')}
       message={t('plan.locked.message')}
-      buttons={[{ label: t('plan.seePlans'), onPress: () => navigation.navigate('Plan') }]}
+      buttons={[unlockButton]}
     />
   );
 }

@@ -54,6 +54,23 @@ it('buys the selected plan and shows its date', async () => {
   expect(screen.getByText(/^Paid through .*22.* 2027$/)).toBeVisible();
 });
 
+it('returns to the previous screen with Continue after a purchase', async () => {
+  await openPaywall();
+  await pressButton(SUBSCRIBE_LABEL);
+
+  await pressButton('Continue');
+
+  expect(screen.getByRole('button', { name: 'Scan now' })).toBeVisible();
+});
+
+it('offers no second purchase directly after the first', async () => {
+  await openPaywall();
+
+  await pressButton(SUBSCRIBE_LABEL);
+
+  expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
+});
+
 it.each([
   ['cancel', 'Purchase cancelled'],
   ['error', 'The purchase didn’t go through'],
