@@ -7,8 +7,9 @@ import { formatMeasurement } from '@/i18n/quantityText';
 import { useColors } from '@/theme/ThemeProvider';
 
 import { CHART_FONT_SIZE, ChartText } from './ChartText';
+import { estimateTextWidth } from './layOutLabels';
 
-const PLOT_INSETS = { top: 12, right: 2, bottom: 8, left: 34 };
+const PLOT_INSETS = { top: 12, right: 2, bottom: 8, left: 8 };
 const X_AXIS_HEIGHT = 12;
 
 export interface Plot {
@@ -42,12 +43,15 @@ export function ChartFrame({
 }: ChartFrameProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const { top, left } = PLOT_INSETS;
+  const [minY, maxY] = yDomain;
+  const ticks = [minY, (minY + maxY) / 2, maxY];
+  const tickWidths = ticks.map((tick) => estimateTextWidth(formatMeasurement(tick)));
+  const { top } = PLOT_INSETS;
+  const left = Math.max(...tickWidths) + PLOT_INSETS.left;
   const right = width - PLOT_INSETS.right;
   const bottom = height - PLOT_INSETS.bottom - (hasXAxis ? X_AXIS_HEIGHT : 0);
   const scaleX = scaleLinear(xDomain, [left, right]).clamp(true);
   const scaleY = scaleLinear(yDomain, [bottom, top]).clamp(true);
-  const [minY, maxY] = yDomain;
 
   return (
     <View
@@ -59,7 +63,7 @@ export function ChartFrame({
     >
       {width > 0 && (
         <Svg width={width} height={height}>
-          {[minY, (minY + maxY) / 2, maxY].map((tick) => (
+          {ticks.map((tick) => (
             <G key={tick}>
               <Line
                 x1={left}

@@ -12,8 +12,8 @@ interface Label {
   y: number;
 }
 
-function estimateHalfWidth({ text }: Label): number {
-  return (text.length * ESTIMATED_CHARACTER_WIDTH) / 2;
+export function estimateTextWidth(text: string): number {
+  return text.length * ESTIMATED_CHARACTER_WIDTH;
 }
 
 /** Moves each label between `left` and `right`, and omits one that would overlap an earlier one. */
@@ -23,12 +23,12 @@ export function layOutLabels<Item extends Label>(
 ): Item[] {
   const visibleLabels: Item[] = [];
   for (const label of labels) {
-    const halfWidth = estimateHalfWidth(label);
+    const halfWidth = estimateTextWidth(label.text) / 2;
     const x = clamp(label.x, left + halfWidth, right - halfWidth);
     const hasOverlap = visibleLabels.some(
       (other) =>
         Math.abs(other.y - label.y) < LINE_HEIGHT &&
-        Math.abs(other.x - x) < halfWidth + estimateHalfWidth(other) + MIN_LABEL_GAP,
+        Math.abs(other.x - x) < halfWidth + estimateTextWidth(other.text) / 2 + MIN_LABEL_GAP,
     );
     if (!hasOverlap) visibleLabels.push({ ...label, x });
   }

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { useStartTest } from '@/hooks/useStartTest';
@@ -15,6 +15,7 @@ import type { TestKind } from '@/types/toolViews';
 import { EarlierResults } from './EarlierResults';
 import { TestFailureNotice } from './TestFailureNotice';
 import { TestProgress, type TestProgressProps } from './TestProgress';
+import { TOOL_ICONS } from './toolIcons';
 import { ToolQueryView } from './ToolQueryView';
 
 interface InternetTestLayoutProps {
@@ -38,6 +39,7 @@ export function InternetTestLayout({
   const { isRunning, outcome } = useAppSelector((state) => state.internetTest[kind]);
   const isOffline = connectionQuery.data?.connectionType === 'none';
   const savedResultId = outcome?.kind === 'saved' ? outcome.result.id : undefined;
+  const failure = outcome?.kind === 'failed' ? outcome.reason : null;
 
   useFocusEffect(useCallback(() => () => void dispatch(cancelTest()), [dispatch]));
   useEffect(() => () => void dispatch(clearOutcome(kind)), [dispatch, kind]);
@@ -47,12 +49,8 @@ export function InternetTestLayout({
     saved: t('tools.test.runAgain'),
     failed: t('common.retry'),
   };
-  const button = isRunning ? (
-    <Button
-      variant="outlined"
-      label={t('tools.test.cancel')}
-      onPress={() => dispatch(cancelTest())}
-    />
+  const footer = isRunning ? (
+    <TestProgress {...progress} onCancel={() => dispatch(cancelTest())} />
   ) : (
     <Button
       label={startLabels[outcome?.kind ?? 'idle']}
@@ -64,18 +62,25 @@ export function InternetTestLayout({
   return (
     <Screen
       title={t(`tools.names.${kind}`)}
-      footer={connectionQuery.data && !connectionQuery.error && button}
+      footer={connectionQuery.data && !connectionQuery.error && footer}
     >
       <ToolQueryView query={connectionQuery}>
         {() => (
           <ScrollContent>
-            {isOffline && <TestFailureNotice reason="offline" />}
-            {!isOffline && outcome?.kind === 'failed' && (
-              <TestFailureNotice reason={outcome.reason} />
+            {isOffline ? (
+              <TestFailureNotice reason="offline" />
+            ) : (
+              failure && <TestFailureNotice reason={failure} />
             )}
-            {!isRunning && !outcome && <AppText color="secondaryText">{introduction}</AppText>}
-            {isRunning && <TestProgress {...progress} />}
-            {children}
+            {isRunning || savedResultId ? (
+              children
+            ) : (
+              <EmptyState
+                icon={TOOL_ICONS[kind]}
+                title={t(`tools.${kind}.hint`)}
+                message={introduction}
+              />
+            )}
             {!isRunning && <EarlierResults kind={kind} excludedId={savedResultId} />}
           </ScrollContent>
         )}

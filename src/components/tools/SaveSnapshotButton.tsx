@@ -1,29 +1,29 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/shared/Button';
-import { useAccessGuard } from '@/hooks/useAccessGuard';
-import { useShowMessage } from '@/hooks/useShowMessage';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Snapshot } from '@/services/tools/saveSnapshot';
 import { useSaveSnapshotMutation } from '@/store/api/toolsApi';
 
 export function SaveSnapshotButton({ snapshot }: { snapshot: Snapshot }) {
   const { t } = useTranslation();
-  const runWithAccess = useAccessGuard();
-  const showMessage = useShowMessage();
-  const [saveSnapshot, { isLoading }] = useSaveSnapshotMutation();
+  const navigation = useAppNavigation();
+  const [saveSnapshot, { isLoading, isSuccess, originalArgs, reset }] = useSaveSnapshotMutation();
+  // A poll that returns equal data keeps the payload's identity.
+  const isSaved = isSuccess && originalArgs?.payload === snapshot.payload;
 
-  async function saveAndConfirm() {
-    const { error } = await saveSnapshot(snapshot);
-    if (!error) showMessage(t('tools.snapshot.saved'));
-  }
+  // Another screen can delete the saved result.
+  useEffect(() => navigation.addListener('blur', reset), [navigation, reset]);
 
   return (
     <Button
       variant="outlined"
-      icon="content-save-outline"
-      label={t('tools.snapshot.save')}
+      icon={isSaved ? 'check' : 'content-save-outline'}
+      label={t(isSaved ? 'tools.snapshot.saved' : 'tools.snapshot.save')}
+      isDisabled={isSaved}
       isLoading={isLoading}
-      onPress={() => runWithAccess(saveAndConfirm)}
+      onPress={() => saveSnapshot(snapshot)}
     />
   );
 }

@@ -78,7 +78,7 @@ export function StabilityMeasurements({ stability }: { stability: StabilityPaylo
     <>
       <View style={styles.columns}>
         {targets.map((target) => (
-          <View key={target.label} style={styles.column}>
+          <View key={target.label} accessible style={styles.column}>
             <AppText variant="label" color="secondaryText">
               {target.label}
             </AppText>

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { QueryView } from '@/components/shared/QueryView';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useUnlockButton } from '@/hooks/useUnlockButton';
 import { createTabAction } from '@/navigation/createTabAction';
 import { getErrorCode } from '@/store/api/baseApi';
 
@@ -13,6 +14,7 @@ import { getErrorCode } from '@/store/api/baseApi';
 export function ToolQueryView<Data>(props: ComponentProps<typeof QueryView<Data>>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const unlockButton = useUnlockButton();
   if (getErrorCode(props.query.error) !== 'accessLocked') return <QueryView {...props} />;
 
   return (
@@ -22,7 +24,7 @@ export function ToolQueryView<Data>(props: ComponentProps<typeof QueryView<Data>
         title={t('tools.locked.title')}
         message={t('tools.locked.message')}
       >
-        <Button label={t('tools.locked.plans')} onPress={() => navigation.navigate('Plan')} />
+        <Button {...unlockButton} />
         <Button
           variant="text"
           label={t('tools.locked.history')}

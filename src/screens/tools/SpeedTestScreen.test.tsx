@@ -35,7 +35,7 @@ it('shows the finished result on the Tools tab', async () => {
 });
 
 it.each([
-  ['the cancel button', () => pressButton('Cancel test')],
+  ['the cancel button', () => pressButton('Cancel')],
   ['going back', () => pressButton('Back')],
   ['another tab', () => openTab('Home')],
 ])('is cancelled by %s', async (_name, interruptTest) => {
@@ -83,4 +83,12 @@ it('opens an earlier result', async () => {
   await pressButton(/248 Mbps down · 41 up/);
 
   expect(screen.getByText('Test server: api.example.com')).toBeVisible();
+});
+
+it('draws no empty chart after a failure', async () => {
+  services.speedApi.failure = 'refused';
+
+  await openTool(services, 'Run test');
+
+  expect(screen.queryByRole('img', { name: /^Chart of speed/ })).toBeNull();
 });

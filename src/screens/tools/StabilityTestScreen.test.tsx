@@ -22,7 +22,7 @@ it('locates loss beyond the Wi-Fi and charts both targets', async () => {
 
   await runTest();
 
-  expect(screen.getByText('The trouble is beyond your Wi-Fi')).toBeVisible();
+  expect(screen.getByText('The trouble is beyond your Wi‑Fi')).toBeVisible();
   expect(layOutChart(/Your router: 0% loss.*Internet: 10% loss/)).toHaveLength(2);
 });
 

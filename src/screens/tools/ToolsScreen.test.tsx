@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/config/time';
+import { purchasePlan } from '@/services/entitlement/purchasePlan';
 import { createTestServices } from '@dev/testing/createTestServices';
+import { endTrial } from '@dev/testing/endTrial';
 import { recordToolResult } from '@dev/testing/recordToolResult';
 import { flushUpdates, openTab, pressButton, renderApp } from '@dev/testing/renderApp';
 
@@ -33,4 +35,17 @@ describe('after the trial', () => {
 
     expect(screen.getByText('No history yet')).toBeVisible();
   });
+});
+
+it('asks a subscriber with an unverified plan to verify it', async () => {
+  const services = createTestServices();
+  await endTrial(services);
+  services.verificationApi.outcome = 'offline';
+  await purchasePlan(services, 'monthly');
+  await renderApp(services);
+  await openTab('Tools');
+
+  await pressButton('Verify your plan');
+
+  expect(screen.getByRole('button', { name: 'Verify now' })).toBeVisible();
 });

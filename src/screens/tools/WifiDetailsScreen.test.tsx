@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { WIFI_DETAILS_POLL_INTERVAL_MS } from '@/config/tools';
+import { buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { openTab, pressButton } from '@dev/testing/renderApp';
 
-import { openTool } from './testing/toolActions';
+import { advanceTimers, openTool } from './testing/toolActions';
 
 let services;
 
@@ -63,4 +65,23 @@ it('saves a snapshot that History opens', async () => {
   await pressButton(/Wi-Fi details/);
 
   expect(screen.getByText('50:c7:bf:00:00:02')).toBeVisible();
+});
+
+it('does not save an unchanged reading twice', async () => {
+  await openTool(services, /Wi-Fi details/);
+
+  await pressButton('Save to History');
+  await advanceTimers(WIFI_DETAILS_POLL_INTERVAL_MS);
+
+  expect(screen.getByRole('button', { name: 'Saved to History' })).toBeDisabled();
+});
+
+it('offers to save a changed reading', async () => {
+  await openTool(services, /Wi-Fi details/);
+  await pressButton('Save to History');
+
+  services.wifi.wifiInfo = buildWifiInfo({ rssiDbm: -70 });
+  await advanceTimers(WIFI_DETAILS_POLL_INTERVAL_MS);
+
+  expect(screen.getByRole('button', { name: 'Save to History' })).toBeEnabled();
 });
