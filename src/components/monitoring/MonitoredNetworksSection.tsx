@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/shared/AppText';
+import { Footnote } from '@/components/shared/Footnote';
 import { RowGroup } from '@/components/shared/RowGroup';
 import { Section } from '@/components/shared/Section';
 import { SwitchRow } from '@/components/shared/SwitchRow';
@@ -34,9 +34,7 @@ export function MonitoredNetworksSection({ networks }: { networks: Network[] }) 
           />
         ))}
       </RowGroup>
-      <AppText variant="caption" color="secondaryText">
-        {t('monitoring.networks.detail')}
-      </AppText>
+      <Footnote text={t('monitoring.networks.detail')} />
     </Section>
   );
 }

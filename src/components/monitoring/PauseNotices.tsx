@@ -1,25 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/shared/Notice';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useUnlockButton } from '@/hooks/useUnlockButton';
 import { formatNetworkName } from '@/i18n/networkText';
 import type { MonitoringStatus } from '@/types/monitoring';
 
 /** Explains why runs are skipped although monitoring is on. */
 export function PauseNotices({ status }: { status: MonitoringStatus }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const unlockButton = useUnlockButton();
   const monitoredNetworks = status.networks.filter(({ isMonitored }) => isMonitored);
 
   if (status.isAccessLocked) {
-    const openPlan = () => navigation.navigate('Plan');
     return (
       <Notice
         tone="warning"
         icon="lock-outline"
         title={t('monitoring.locked.title')}
         message={t('monitoring.locked.message')}
-        buttons={[{ label: t('monitoring.locked.action'), onPress: openPlan }]}
+        buttons={[unlockButton]}
       />
     );
   }

@@ -2,14 +2,38 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
-import { useStartScan } from '@/hooks/useStartScan';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { startScan } from '@/store/slices/scanSlice';
 import type { StartBlocker } from '@/types/monitoring';
 
-export function StartBlockerNotice({ blocker }: { blocker: StartBlocker }) {
+interface StartBlockerNoticeProps {
+  blocker: StartBlocker;
+  onScanSaved: () => void;
+}
+
+export function StartBlockerNotice({ blocker, onScanSaved }: StartBlockerNoticeProps) {
   const { t } = useTranslation();
-  const startScan = useStartScan();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const isScanning = useAppSelector((state) => state.scan.isRunning);
   const hasWifi = blocker !== 'noWifi';
-  const scanButton: ButtonProps = { label: t('scan.start'), icon: 'radar', onPress: startScan };
+
+  async function runFirstScan() {
+    const outcome = await dispatch(startScan())
+      .unwrap()
+      .catch(() => null);
+    if (outcome?.kind === 'saved') onScanSaved();
+    // The progress screen explains why no scan was saved.
+    else navigation.navigate('ScanProgress');
+  }
+
+  const scanButton: ButtonProps = {
+    label: t(isScanning ? 'monitoring.notScanned.running' : 'monitoring.notScanned.action'),
+    icon: 'radar',
+    isLoading: isScanning,
+    onPress: runFirstScan,
+  };
 
   return (
     <Notice

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { deleteScan } from '@/services/history/deleteScan';
 import { getSettings } from '@/services/settings/settings';
@@ -75,6 +76,30 @@ describe('turning monitoring on', () => {
     expect(services.backgroundScheduler.intervalHours).toBe(6);
   });
 
+  it('moves the switch before the setting is stored', async () => {
+    const services = createTestServices();
+    await recordScan(services, HOME_HOSTS);
+    await openMonitoring(services);
+    jest.spyOn(services.settingsStorage, 'setItem').mockImplementationOnce(() => delay(1000));
+
+    await pressControl('switch', 'Monitoring');
+
+    expect(getSwitch('Monitoring')).toBeChecked();
+    expect(screen.queryByText('No network is monitored')).toBeNull();
+    await flushUpdates(() => jest.advanceTimersByTimeAsync(1000));
+  });
+
+  it('moves the switch back when the setting cannot be stored', async () => {
+    const services = createTestServices();
+    await recordScan(services, HOME_HOSTS);
+    await openMonitoring(services);
+    jest.spyOn(services.settingsStorage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
+
+    await pressControl('switch', 'Monitoring');
+
+    expect(getSwitch('Monitoring')).not.toBeChecked();
+  });
+
   it('says when the network cannot be recognized', async () => {
     const services = createTestServices();
     await recordScan(services, [{ ...GATEWAY, clues: [] }]);
@@ -96,17 +121,27 @@ describe('turning monitoring on', () => {
     expect(getSwitch('Monitoring')).not.toBeChecked();
   });
 
-  it('offers a first scan, after which it succeeds', async () => {
+  it('runs the first scan in place and then succeeds', async () => {
     const services = createTestServices();
     services.scanProbe.hosts = HOME_HOSTS;
     await openMonitoring(services);
     await pressControl('switch', 'Monitoring');
 
-    await pressButton('Scan now');
-    await openTab('Settings');
-    await pressControl('switch', 'Monitoring');
+    await pressButton('Scan and turn on');
 
     expect(getSwitch('Maple Street')).toBeChecked();
+  });
+
+  it('offers the system settings when the first scan is refused', async () => {
+    const services = createTestServices();
+    services.permissions.isLocalNetworkGranted = false;
+    await openMonitoring(services);
+    await pressControl('switch', 'Monitoring');
+
+    await pressButton('Scan and turn on');
+
+    expect(screen.getByRole('button', { name: 'Open phone settings' })).toBeVisible();
+    expect(services.backgroundScheduler.intervalHours).toBeNull();
   });
 
   it('opens the paywall while access is locked', async () => {

@@ -22,13 +22,15 @@ import { useGetSettingsQuery, useUpdateSettingsMutation } from '@/store/api/sett
 
 export function MonitoringScreen() {
   const { t } = useTranslation();
-  const guardAccess = useAccessGuard();
+  const runWithAccess = useAccessGuard();
   const query = useGetMonitoringStatusQuery();
   const areAlertsEnabled = useGetSettingsQuery().data?.newDeviceAlerts ?? false;
   const [updateSettings] = useUpdateSettingsMutation();
   const [startMonitoring, startResult] = useStartMonitoringMutation();
   const [stopMonitoring] = useStopMonitoringMutation();
   const wasStartBlocked = Boolean(startResult.data);
+  // Until the reload, the status lacks the network that `startMonitoring` chooses.
+  const isStarting = (startResult.startedTimeStamp ?? 0) > (query.fulfilledTimeStamp ?? 0);
 
   return (
     <Screen title={t('monitoring.title')}>
@@ -49,13 +51,13 @@ export function MonitoringScreen() {
                 details={[t('monitoring.toggle.detail')]}
                 isChecked={status.isEnabled}
                 onChange={(isChecked) =>
-                  isChecked ? guardAccess(startMonitoring) : stopMonitoring()
+                  isChecked ? runWithAccess(startMonitoring) : stopMonitoring()
                 }
               />
             </RowGroup>
-            {status.isEnabled && <PauseNotices status={status} />}
+            {status.isEnabled && !isStarting && <PauseNotices status={status} />}
             {wasStartBlocked && status.startBlocker && (
-              <StartBlockerNotice blocker={status.startBlocker} />
+              <StartBlockerNotice blocker={status.startBlocker} onScanSaved={startMonitoring} />
             )}
             {areAlertsEnabled && <NotificationNotice />}
             <IntervalSection intervalHours={status.intervalHours} />
