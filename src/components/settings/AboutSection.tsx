@@ -17,7 +17,7 @@ export function AboutSection() {
       <RowGroup>
         <Row
           icon="text-box-outline"
-          title={t('settings.about.terms')}
+          title={t('plan.terms.title')}
           onPress={() => navigation.navigate('Terms')}
         />
         <Row

@@ -15,7 +15,8 @@ export function BackupSection({ databaseBytes }: { databaseBytes: number }) {
   const { t } = useTranslation();
   const { startBackup, startRestore, problem, isSharing, isValidating, isRestoring } = useBackup();
   const quota = formatSize(ANDROID_BACKUP_QUOTA_BYTES);
-  const isOverQuota = Platform.OS === 'android' && databaseBytes > ANDROID_BACKUP_QUOTA_BYTES;
+  const hasQuota = Platform.OS === 'android';
+  const isOverQuota = hasQuota && databaseBytes > ANDROID_BACKUP_QUOTA_BYTES;
 
   return (
     <Section title={t('storage.backup.section')}>
@@ -56,7 +57,9 @@ export function BackupSection({ databaseBytes }: { databaseBytes: number }) {
           message={t('storage.backup.overQuota.message', { quota })}
         />
       ) : (
-        <Footnote text={t('storage.backup.systemFootnote', { quota })} />
+        <Footnote
+          text={t(`storage.backup.${hasQuota ? 'android' : 'system'}Footnote`, { quota })}
+        />
       )}
     </Section>
   );

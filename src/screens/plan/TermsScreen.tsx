@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/shared/AppText';
-import { Card } from '@/components/shared/Card';
+import { LegalTopic } from '@/components/settings/LegalTopic';
+import { RowGroup } from '@/components/shared/RowGroup';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { GRACE_PERIOD_DAYS, TRIAL_DAYS } from '@/config/plan';
 
-const SECTIONS = [
-  'use',
-  'results',
-  'trial',
-  'subscriptions',
-  'lifetime',
-  'verification',
-  'refunds',
+const TOPICS = [
+  { name: 'use', icon: 'radar' },
+  { name: 'results', icon: 'clipboard-text-outline' },
+  { name: 'trial', icon: 'timer-sand' },
+  { name: 'subscriptions', icon: 'calendar-sync-outline' },
+  { name: 'lifetime', icon: 'infinity' },
+  { name: 'verification', icon: 'receipt-text-check-outline' },
+  { name: 'refunds', icon: 'scale-balance' },
 ] as const;
 const DURATIONS = { trialDays: TRIAL_DAYS, graceDays: GRACE_PERIOD_DAYS };
 
@@ -22,14 +22,16 @@ export function TermsScreen() {
   return (
     <Screen title={t('plan.terms.title')}>
       <ScrollContent>
-        {SECTIONS.map((section) => (
-          <Card key={section}>
-            <AppText variant="heading" role="heading">
-              {t(`plan.terms.${section}.title`)}
-            </AppText>
-            <AppText>{t(`plan.terms.${section}.text`, DURATIONS)}</AppText>
-          </Card>
-        ))}
+        <RowGroup>
+          {TOPICS.map(({ name, icon }) => (
+            <LegalTopic
+              key={name}
+              icon={icon}
+              title={t(`plan.terms.${name}.title`)}
+              text={t(`plan.terms.${name}.text`, DURATIONS)}
+            />
+          ))}
+        </RowGroup>
       </ScrollContent>
     </Screen>
   );

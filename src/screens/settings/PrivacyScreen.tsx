@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { PrivacyTopic } from '@/components/settings/PrivacyTopic';
+import { LegalTopic } from '@/components/settings/LegalTopic';
 import { Hero } from '@/components/shared/Hero';
 import { RowGroup } from '@/components/shared/RowGroup';
 import { Screen } from '@/components/shared/Screen';
@@ -36,7 +36,7 @@ export function PrivacyScreen() {
           <Section key={section} title={t(`privacy.sections.${section}`)}>
             <RowGroup>
               {TOPICS.filter((topic) => topic.section === section).map(({ name, icon }) => (
-                <PrivacyTopic
+                <LegalTopic
                   key={name}
                   icon={icon}
                   title={t(`privacy.topics.${name}.title`)}

@@ -55,7 +55,7 @@ it('lists what a plan check sends', async () => {
 it.each([
   ['Device maker names', 'Copyright (c) silverwind'],
   ['Inter typeface', /^Copyright 2020 The Inter Project Authors/],
-  ['Material Design Icons', /^Apache License Version 2.0/],
+  ['Material Design Icons', /fonts are distributed under the Apache 2.0 license/],
 ])('shows the licence of %s', async (name, notice) => {
   await pressButton('Credits');
 

@@ -1,6 +1,7 @@
 import { truncateSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { DAY_MS } from '@/config/time';
 import { hasAccess } from '@/services/entitlement/access';
@@ -18,6 +19,14 @@ async function openStorage() {
   await openTab('Settings');
   await pressButton('Storage & backup');
 }
+
+it('states the 25 MB backup quota only on Android', async () => {
+  services = createTestServices();
+
+  await openStorage();
+
+  expect(screen.queryByText(/25 MB/) !== null).toBe(Platform.OS === 'android');
+});
 
 describe('with scans that are 60 days old, after the trial', () => {
   beforeEach(async () => {

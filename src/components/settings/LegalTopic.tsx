@@ -5,18 +5,18 @@ import type { IconName } from '@/components/shared/Icon';
 import { IconTile } from '@/components/shared/IconTile';
 import { CARD_PADDING, CONTENT_GAP, spacing } from '@/theme/spacing';
 
-interface PrivacyTopicProps {
+interface LegalTopicProps {
   icon: IconName;
   title: string;
   text: string;
 }
 
-export function PrivacyTopic({ icon, title, text }: PrivacyTopicProps) {
+export function LegalTopic({ icon, title, text }: LegalTopicProps) {
   return (
-    <View accessible style={styles.topic}>
+    <View style={styles.topic}>
       <View style={styles.header}>
         <IconTile icon={icon} size={32} />
-        <AppText variant="strong" style={styles.title}>
+        <AppText variant="strong" role="heading" style={styles.title}>
           {title}
         </AppText>
       </View>
