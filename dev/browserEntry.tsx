@@ -9,7 +9,10 @@ import { createDatabase } from '@/db/createDatabase';
 import { openExpoConnection } from '@/platform/openExpoConnection';
 import { systemService } from '@/platform/systemService';
 
+import { BrowserClock } from './browser/BrowserClock';
 import { BrowserFiles } from './browser/BrowserFiles';
+import { BrowserNotifier } from './browser/BrowserNotifier';
+import { NotificationBanner } from './browser/NotificationBanner';
 import { createDevPlan } from './createDevPlan';
 import { createPreviewTools } from './createPreviewTools';
 import { createFakeServices } from './fakes/createFakeServices';
@@ -22,7 +25,7 @@ import { SAMPLE_HOSTS, SAMPLE_WIFI } from './sample/sampleHome';
 
 const SCAN_DURATION_MS = 3000;
 
-const fakes = createFakeServices();
+const fakes = { ...createFakeServices(new BrowserClock()), notifier: new BrowserNotifier() };
 fakes.wifi.setWifiInfo(SAMPLE_WIFI);
 fakes.scanProbe.hosts = SAMPLE_HOSTS;
 fakes.scanProbe.durationMs = SCAN_DURATION_MS;
@@ -55,6 +58,7 @@ const sections = [
 function BrowserRoot() {
   return (
     <DevLayout sections={sections} onActionFinished={() => fakes.lifecycle.setState('foreground')}>
+      <NotificationBanner notifier={fakes.notifier} />
       <App services={services} />
     </DevLayout>
   );

@@ -20,6 +20,7 @@ function listOutcomeActions<Outcome extends string>(
 ): PanelAction[] {
   return outcomes.map((outcome) => ({
     label: `${name}: ${outcome}`,
+    isActive: () => fake.outcome === outcome,
     run() {
       fake.outcome = outcome;
       return `${name} outcome: ${outcome}.`;
@@ -62,6 +63,8 @@ export function createDevPlan(apiClient: ApiClient, clock: FakeClock) {
 
   const section: PanelSection = {
     title: 'Plan',
+    description:
+      'End the trial, and choose how the store and the verification server answer. Purchases are fake.',
     actions: [
       { label: `Advance to day ${TRIAL_DAYS + 1}`, run: endTrial },
       { label: `Advance ${GRACE_PERIOD_DAYS} days`, run: () => advanceClock(GRACE_PERIOD_MS) },

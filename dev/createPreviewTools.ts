@@ -12,6 +12,8 @@ import { SAMPLE_NEARBY_NETWORKS } from './sample/sampleNearbyNetworks';
 const getStableGatewayRttMs = () => random(2, 6);
 const getStableServerRttMs = () => random(12, 19);
 const getUnstableRttMs = () => (Math.random() < 0.08 ? null : random(20, 190));
+// TCP retransmits, so a lost request arrives late. Null would fail a test at its first request.
+const getUnstableServerRttMs = () => getUnstableRttMs() ?? 3000;
 
 interface Simulation {
   failure?: RequestFailure;
@@ -22,23 +24,25 @@ interface Simulation {
 /** Tests use the dev server until a panel action selects a simulated connection. */
 export function createPreviewTools(apiClient: ApiClient, fakes: FakeServices) {
   const devServerApi = createSpeedApi(apiClient);
-  let selectedApi = devServerApi;
+  let activeSimulation: Simulation | null = null;
+  const getApi = () => (activeSimulation ? fakes.speedApi : devServerApi);
   fakes.wifi.nearbyNetworks = SAMPLE_NEARBY_NETWORKS;
   fakes.icmp.getRttMs = getStableGatewayRttMs;
   fakes.speedApi.mbps = { download: 248, upload: 41 };
 
   const speedApi: SpeedApi = {
     serverName: devServerApi.serverName,
-    sendPing: (options) => selectedApi.sendPing(options),
-    downloadBytes: (byteCount, options) => selectedApi.downloadBytes(byteCount, options),
-    uploadBytes: (byteCount, options) => selectedApi.uploadBytes(byteCount, options),
+    sendPing: (options) => getApi().sendPing(options),
+    downloadBytes: (byteCount, options) => getApi().downloadBytes(byteCount, options),
+    uploadBytes: (byteCount, options) => getApi().uploadBytes(byteCount, options),
   };
 
   function createSimulationAction(label: string, simulation: Simulation): PanelAction {
     return {
       label,
+      isActive: () => activeSimulation === simulation,
       run: () => {
-        selectedApi = fakes.speedApi;
+        activeSimulation = simulation;
         fakes.speedApi.failure = simulation.failure ?? null;
         fakes.speedApi.getRttMs = simulation.getServerRttMs ?? getStableServerRttMs;
         fakes.icmp.getRttMs = simulation.getGatewayRttMs ?? getStableGatewayRttMs;
@@ -48,7 +52,7 @@ export function createPreviewTools(apiClient: ApiClient, fakes: FakeServices) {
   }
 
   function selectDevServer(): string {
-    selectedApi = devServerApi;
+    activeSimulation = null;
     fakes.icmp.getRttMs = getStableGatewayRttMs;
     return `Tests use ${apiClient.baseUrl}.`;
   }
@@ -60,15 +64,17 @@ export function createPreviewTools(apiClient: ApiClient, fakes: FakeServices) {
 
   const section: PanelSection = {
     title: 'Tools',
+    description:
+      'Hide what an iPhone hides, and choose the connection that the speed and stability tests measure.',
     actions: [
-      { label: 'Toggle iOS limits', run: toggleIosLimits },
-      { label: 'Test the dev server', run: selectDevServer },
+      { label: 'Toggle iOS limits', run: toggleIosLimits, isActive: () => fakes.wifi.hasIosLimits },
+      { label: 'Test the dev server', run: selectDevServer, isActive: () => !activeSimulation },
       createSimulationAction('Stable broadband', {}),
       createSimulationAction('Unstable Wi-Fi', {
         getGatewayRttMs: getUnstableRttMs,
-        getServerRttMs: getUnstableRttMs,
+        getServerRttMs: getUnstableServerRttMs,
       }),
-      createSimulationAction('Unstable internet', { getServerRttMs: getUnstableRttMs }),
+      createSimulationAction('Unstable internet', { getServerRttMs: getUnstableServerRttMs }),
       createSimulationAction('Gateway ignores ping', { getGatewayRttMs: () => null }),
       createSimulationAction('Test server times out', { getServerRttMs: () => null }),
       createSimulationAction('Test server refuses', { failure: 'refused' }),

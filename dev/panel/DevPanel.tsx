@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { darkColors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
+import { PanelButton } from './PanelButton';
 import type { PanelAction, PanelSection } from './types';
 
 export interface DevPanelProps {
@@ -12,7 +13,9 @@ export interface DevPanelProps {
 }
 
 export function DevPanel({ sections, onActionFinished }: DevPanelProps) {
-  const [status, setStatus] = useState('These controls change the stand-ins.');
+  const [status, setStatus] = useState(
+    'Simulates what happens around the app. ✓ marks what is on or allowed.',
+  );
 
   async function runAction(action: PanelAction) {
     setStatus('Working…');
@@ -26,22 +29,22 @@ export function DevPanel({ sections, onActionFinished }: DevPanelProps) {
 
   return (
     <View style={styles.panel}>
+      <Text style={styles.heading}>Dev panel</Text>
       <Text role="status" style={styles.status}>
         {status}
       </Text>
       <ScrollView contentContainerStyle={styles.content}>
-        {sections.map(({ title, actions }) => (
+        {sections.map(({ title, description, actions }) => (
           <View key={title} style={styles.section}>
             <Text style={styles.title}>{title}</Text>
+            {description && <Text style={styles.description}>{description}</Text>}
             {actions.map((action) => (
-              <Pressable
+              <PanelButton
                 key={action.label}
-                role="button"
+                label={action.label}
+                isActive={action.isActive?.()}
                 onPress={() => runAction(action)}
-                style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-              >
-                <Text style={styles.label}>{action.label}</Text>
-              </Pressable>
+              />
             ))}
           </View>
         ))}
@@ -52,15 +55,15 @@ export function DevPanel({ sections, onActionFinished }: DevPanelProps) {
 
 const styles = StyleSheet.create({
   panel: { flex: 1, paddingTop: spacing.xxl, backgroundColor: darkColors.surface },
+  heading: {
+    paddingHorizontal: spacing.md,
+    color: darkColors.text,
+    fontSize: 18,
+    fontWeight: 'bold',
+  },
   status: { minHeight: 56, paddingHorizontal: spacing.md, color: darkColors.primary },
   content: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingBottom: spacing.xxl },
   section: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  title: { width: '100%', color: darkColors.secondaryText, fontWeight: 'bold' },
-  button: {
-    borderRadius: spacing.sm,
-    padding: spacing.sm,
-    backgroundColor: darkColors.neutralContainer,
-  },
-  pressed: { opacity: 0.6 },
-  label: { color: darkColors.text, fontSize: 13 },
+  title: { width: '100%', color: darkColors.text, fontWeight: 'bold' },
+  description: { width: '100%', color: darkColors.secondaryText, fontSize: 13 },
 });

@@ -1,3 +1,4 @@
+import { i18n } from '@/i18n';
 import { runBackgroundTask } from '@/services/monitoring/runBackgroundTask';
 import { getSettings } from '@/services/settings/settings';
 import type { Services } from '@/types/services';
@@ -8,27 +9,26 @@ import type { PanelSection } from './types';
 
 async function runTask(services: Services): Promise<string> {
   await runBackgroundTask(services, new AbortController().signal);
-  const { lastBackgroundRun } = await getSettings(services);
-  if (!lastBackgroundRun) return 'Monitoring is off, so only maintenance ran.';
+  const { monitoringEnabled, lastBackgroundRun } = await getSettings(services);
+  if (!monitoringEnabled || !lastBackgroundRun)
+    return 'Monitoring is off, so only maintenance ran.';
   const { outcome } = lastBackgroundRun;
-  return outcome.kind === 'notStarted' ? `Skipped: ${outcome.reason}.` : 'Saved a background scan.';
+  if (outcome.kind === 'notStarted') return i18n.t(`monitoring.lastRun.skipped.${outcome.reason}`);
+  return outcome.kind === 'saved' ? 'Saved a background scan.' : 'The background scan failed.';
 }
 
-function tapLastNotification({ notifier }: FakeServices): string {
-  const batch = notifier.scheduledBatches.at(-1);
-  if (!batch) return 'No notification has been scheduled.';
-  notifier.tapNotification(batch);
-  return `Tapped “${batch.title}: ${batch.body}”.`;
-}
-
-/** Without `fakes`, the services are a phone's, and its notifications are real. */
+/** Without `fakes`, the services are a phone's. */
 export function createMonitoringSection(services: Services, fakes?: FakeServices): PanelSection {
   const run = () => runTask(services);
-  const actions = fakes
-    ? [
-        { label: 'Run the background task', run: () => withoutLocationAccess(fakes, run) },
-        { label: 'Tap the last notification', run: () => tapLastNotification(fakes) },
-      ]
-    : [{ label: 'Run the background task', run }];
-  return { title: 'Monitoring', actions };
+  return {
+    title: 'Monitoring',
+    description:
+      'To raise an alert, turn on monitoring in Settings, join a device, then run the task.',
+    actions: [
+      {
+        label: 'Run the background task',
+        run: fakes ? () => withoutLocationAccess(fakes, run) : run,
+      },
+    ],
+  };
 }

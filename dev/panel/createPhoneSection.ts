@@ -41,11 +41,24 @@ export function createPhoneSection({
 
   return {
     title: 'Phone',
+    description: 'Permissions, mobile data and the clock.',
     actions: [
-      { label: 'Toggle location', run: toggleLocation },
-      { label: 'Toggle notifications', run: toggleNotifications },
-      { label: 'Toggle local network', run: toggleLocalNetwork },
-      { label: 'Toggle mobile data', run: toggleMobileData },
+      {
+        label: 'Toggle location',
+        run: toggleLocation,
+        isActive: () => permissions.locationStatus === 'granted',
+      },
+      {
+        label: 'Toggle notifications',
+        run: toggleNotifications,
+        isActive: () => notifier.permissionStatus === 'granted',
+      },
+      {
+        label: 'Toggle local network',
+        run: toggleLocalNetwork,
+        isActive: () => permissions.isLocalNetworkGranted,
+      },
+      { label: 'Toggle mobile data', run: toggleMobileData, isActive: () => wifi.hasMobileData },
       { label: 'Advance 1 day', run: () => advanceClock(1) },
       { label: 'Advance 14 days', run: () => advanceClock(14) },
     ],

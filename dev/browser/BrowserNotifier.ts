@@ -1,0 +1,18 @@
+import type { NotificationBatch } from '@/types/services';
+import { FakeNotifier } from '@dev/fakes/FakeNotifier';
+import { ListenerSet } from '@dev/fakes/ListenerSet';
+
+/** Reports its latest notification, so that `NotificationBanner` can draw it. */
+export class BrowserNotifier extends FakeNotifier {
+  readonly batchListeners = new ListenerSet<NotificationBatch | undefined>();
+
+  override async schedule(batch: NotificationBatch): Promise<void> {
+    await super.schedule(batch);
+    this.batchListeners.emit(this.scheduledBatches.at(-1));
+  }
+
+  override async dismissNotifications(): Promise<void> {
+    await super.dismissNotifications();
+    this.batchListeners.emit(undefined);
+  }
+}
