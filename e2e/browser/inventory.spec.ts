@@ -55,7 +55,7 @@ test('a new device leads to router guidance with its address', async ({ app }) =
   await app.pressButton(/^Find it or block it/);
 
   await expect(app.getControl('Open 192.168.1.1')).toBeVisible();
-  await expect(app.getText('192.168.1.101')).toBeVisible();
+  await expect(app.getText(/^192\.168\.1\.101$/)).toBeVisible();
 });
 
 test('a split device can be merged and unmerged', async ({ app }) => {

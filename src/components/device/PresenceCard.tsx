@@ -7,13 +7,13 @@ import { formatDay } from '@/i18n/dateText';
 import { useColors } from '@/theme/ThemeProvider';
 import type { PresenceEntry } from '@/types/deviceViews';
 
-/** One bar for each recent scan. An absence is lower as well as paler. */
+/** One bar for each recent scan, from the second scan on. An absence is lower as well as paler. */
 export function PresenceCard({ presence, now }: { presence: PresenceEntry[]; now: number }) {
   const { t } = useTranslation();
   const colors = useColors();
   const firstEntry = presence[0];
   const lastEntry = presence[presence.length - 1];
-  if (!firstEntry || !lastEntry) return null;
+  if (!firstEntry || !lastEntry || firstEntry === lastEntry) return null;
 
   const presentCount = presence.filter((entry) => entry.isPresent).length;
   const presentStyle = { height: 22, backgroundColor: colors.primary };

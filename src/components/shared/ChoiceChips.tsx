@@ -1,10 +1,13 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/spacing';
 import { useColors } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
+
+/** Gives two equal columns in a compact layout, and one at the largest font scales. */
+const GRID_CELL_WIDTH = 115;
 
 interface ChoiceChipsProps<Value> {
   /** Names the group for screen readers. */
@@ -24,6 +27,7 @@ export function ChoiceChips<Value>({
   isScrollable,
 }: ChoiceChipsProps<Value>) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const isGrid = useIsCompactLayout() && !isScrollable && options.length % 2 === 0;
   const selectedColors = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
   const unselectedColors = { backgroundColor: colors.surface, borderColor: colors.border };
@@ -38,7 +42,7 @@ export function ChoiceChips<Value>({
         onPress={() => onChange(option.value)}
         style={({ pressed }) => [
           styles.touchArea,
-          isGrid && styles.gridCell,
+          isGrid && { flexBasis: GRID_CELL_WIDTH * fontScale },
           pressed && styles.pressed,
         ]}
       >
@@ -91,7 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: 3,
   },
-  gridCell: { minWidth: '45%' },
   pressed: { opacity: 0.6 },
   chip: { borderWidth: 1, borderRadius: radius.pill, paddingHorizontal: 5, paddingVertical: 7 },
   scrollableChip: { paddingHorizontal: 10 },

@@ -23,7 +23,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
           onPress={() => action.onPress()}
           style={styles.action}
         >
-          <AppText variant="strong" color="primary">
+          <AppText variant="strong" color="primary" maxFontSizeMultiplier={1.5}>
             {action.label}
           </AppText>
         </TouchableRipple>
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   title: { flex: 1, paddingVertical: spacing.xs },
   action: {
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '60%',
+    maxWidth: '52%',
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
@@ -80,4 +81,13 @@ it('reports a failed save and keeps the text', async () => {
 
   expect(screen.getByText(/nothing was changed/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Living room TV')).toBeVisible();
+});
+
+it('dismisses the keyboard, which would cover the message of a failed save', async () => {
+  jest.spyOn(services.database, 'withTransaction').mockRejectedValue(new Error('SQLITE_FULL'));
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressButton('Save');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -3,8 +3,21 @@ import { screen } from '@testing-library/react-native';
 import { buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
-import { enterText, openTab, pressButton, pressControl, renderApp } from '@dev/testing/renderApp';
+import {
+  enterText,
+  flushUpdates,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@dev/testing/renderApp';
 import { GATEWAY, LAPTOP, PRINTER, TV } from '@dev/testing/testHosts';
+
+const OFFICE_WIFI = buildWifiInfo({
+  ip: '198.51.100.9',
+  gatewayIp: '198.51.100.1',
+  ssid: 'Office',
+});
 
 let services;
 
@@ -78,9 +91,7 @@ it('marks the selected devices as trusted', async () => {
 });
 
 it('switches to the devices of another network', async () => {
-  services.wifi.setWifiInfo(
-    buildWifiInfo({ ip: '198.51.100.9', gatewayIp: '198.51.100.1', ssid: 'Office' }),
-  );
+  services.wifi.setWifiInfo(OFFICE_WIFI);
   await recordScan(services, [buildHost({ ip: '198.51.100.1' })]);
   await openInventory();
 
@@ -88,4 +99,17 @@ it('switches to the devices of another network', async () => {
   await pressControl('radio', 'Maple Street');
 
   expect(listVisibleNames()).toHaveLength(3);
+});
+
+it('shows a newly scanned network in place of the selected one', async () => {
+  await renderApp(services);
+  await pressButton('to review');
+  await flushUpdates(() => services.wifi.setWifiInfo(OFFICE_WIFI));
+  services.scanProbe.hosts = [buildHost({ ip: '198.51.100.1' })];
+
+  await openTab('Home');
+  await pressButton('Scan now');
+  await openTab('Devices');
+
+  expect(screen.getByRole('button', { name: 'Network: Office' })).toBeVisible();
 });

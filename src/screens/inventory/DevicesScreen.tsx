@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InventoryList } from '@/components/inventory/InventoryList';
@@ -44,6 +44,16 @@ export function DevicesScreen({ navigation, route }: TabScreenProps<'Devices'>) 
   const networks = networksQuery.data ?? [];
   const network = networks.find(({ id }) => id === route.params?.networkId) ?? networks[0];
   const devicesQuery = useListDevicesQuery(network?.id ?? skipToken);
+
+  // A scan of another network replaces the user's earlier selection.
+  const latestNetworkId = networks[0]?.id;
+  const previousNetworkId = useRef(latestNetworkId);
+  useEffect(() => {
+    if (previousNetworkId.current && previousNetworkId.current !== latestNetworkId) {
+      navigation.setParams({ networkId: undefined });
+    }
+    previousNetworkId.current = latestNetworkId;
+  }, [latestNetworkId, navigation]);
 
   if (!network) {
     return (
