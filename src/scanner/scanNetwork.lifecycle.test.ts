@@ -91,8 +91,8 @@ describe('cancellation', () => {
   it('keeps finished ports and leaves the others inconclusive', async () => {
     const scan = await runSimulatedScan(new SimulatedLan(HOSTS), { abortTimeMs: 400 });
 
-    expect(scan.responders.map((host) => findPort(host, 53).state)).toEqual([
-      'open',
+    expect(scan.responders.map((host) => findPort(host, 23).state)).toEqual([
+      'closed',
       'inconclusive',
     ]);
     expect(scan.hostsProbed).toBe(2);

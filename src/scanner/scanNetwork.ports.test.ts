@@ -150,6 +150,16 @@ describe.each([
     expect(findPort(scan.responders[0], 80)).toMatchObject({ state: 'inconclusive', http: null });
     expect(scan.responders[0].clues).toEqual([]);
   });
+
+  it('keeps only the ports that differ between hosts after an abort before the check', async () => {
+    const hosts = [{ ip: '192.0.2.2', tcp: { 443: '' } }, { ip: '192.0.2.3' }];
+    const lan = new SimulatedLan(hosts, { ...options, interceptedPorts });
+
+    const { responders } = await runSimulatedScan(lan, { abortTimeMs: 300 });
+
+    expect(findPort(responders[0], 80).state).toBe('inconclusive');
+    expect(findPort(responders[0], 443).state).toBe('open');
+  });
 });
 
 it('does not mistake 40 hosts that ignore ICMP for interception', async () => {

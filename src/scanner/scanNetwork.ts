@@ -5,7 +5,10 @@ import { calculateScanRange } from '@/domain/network/scanRange';
 import type { ProbeRequest, ProbeResult } from '@/types/probe';
 import type { NetworkTransports } from '@/types/sockets';
 
-import { detectInterceptedPorts } from './ports/detectInterceptedPorts';
+import {
+  detectInterceptedPorts,
+  listPossiblyInterceptedPorts,
+} from './ports/detectInterceptedPorts';
 import { PortScanner } from './ports/PortScanner';
 import { ProgressReporter } from './ProgressReporter';
 import { createScanContext, type ScanContext } from './scanContext';
@@ -40,7 +43,10 @@ async function runStages(
   async function checkInterception(): Promise<number[]> {
     await waiter.waitForDelay(sweepDurationMs);
     const ports = await detectInterceptedPorts(context, otherTargets);
-    registry.recordInterceptedPorts(ports);
+    // An abort leaves the sample incomplete.
+    registry.recordInterceptedPorts(
+      context.signal.aborted ? listPossiblyInterceptedPorts(registry.listHosts()) : ports,
+    );
     return ports;
   }
 

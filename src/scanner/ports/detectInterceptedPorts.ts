@@ -2,6 +2,7 @@ import { range, uniq } from 'es-toolkit';
 
 import { SCAN_PORTS, SWEEP_REPEAT_DELAY_MS } from '@/config/scan';
 import type { ScanContext } from '@/scanner/scanContext';
+import type { DiscoveredHost } from '@/types/probe';
 
 import { CONNECTION_PRIORITY, enqueueConnection, isTcpResponse } from './connections';
 
@@ -53,4 +54,14 @@ export async function detectInterceptedPorts(
     SCAN_PORTS.map((port) => isPortIntercepted(context, sample, port)),
   );
   return SCAN_PORTS.filter((_, index) => isIntercepted[index]);
+}
+
+/** An intercepted port is open on every host, so one closed or filtered result clears a port. */
+export function listPossiblyInterceptedPorts(hosts: DiscoveredHost[]): number[] {
+  const results = hosts
+    .flatMap(({ ports }) => ports)
+    .filter(({ state }) => state !== 'inconclusive');
+  return SCAN_PORTS.filter((port) =>
+    results.every((result) => result.port !== port || result.state === 'open'),
+  );
 }
