@@ -43,6 +43,7 @@ export function createNetworkSection(
 
   return {
     title: 'Network',
+    description: 'Changes what the next scan finds.',
     actions: [
       createHostAction('Join a device', joinVisitor),
       createHostAction('Move the printer', movePrinter),

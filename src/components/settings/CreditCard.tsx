@@ -27,6 +27,7 @@ export function CreditCard({ name, icon }: CreditCardProps) {
         title={t(`settings.credits.${name}.title`)}
         details={[t(`settings.credits.${name}.author`), t(`settings.credits.${name}.license`)]}
         trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
+        isExpanded={isOpen}
         onPress={isOpen ? close : open}
       />
       {isOpen && (

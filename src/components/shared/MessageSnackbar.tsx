@@ -1,15 +1,17 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { dismissMessage } from '@/store/slices/messageSlice';
 import { radius, spacing } from '@/theme/spacing';
 
+import { announceOnIos } from './announceOnIos';
+
 const MESSAGE_DURATION_MS = 4000;
 
 /** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 80;
+const BOTTOM_OFFSET = 132;
 
 export function MessageSnackbar() {
   const dispatch = useAppDispatch();
@@ -19,8 +21,7 @@ export function MessageSnackbar() {
     if (text === null) return;
     // An open keyboard would cover the message.
     Keyboard.dismiss();
-    // The snackbar is a live region, which only Android announces.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    announceOnIos(text);
   }, [text, sequenceNumber]);
 
   if (text === null) return null;

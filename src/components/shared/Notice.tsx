@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { CARD_PADDING, radius, spacing } from '@/theme/spacing';
 import { useColors } from '@/theme/ThemeProvider';
 
+import { announceOnIos } from './announceOnIos';
 import { AppText } from './AppText';
 import type { ButtonProps } from './Button';
 import { ButtonGroup } from './ButtonGroup';
@@ -19,6 +21,8 @@ export interface NoticeProps {
 
 export function Notice({ tone, icon, title, message, buttons }: NoticeProps) {
   const colors = useColors();
+  useEffect(() => announceOnIos(title), [title]);
+
   return (
     <View
       aria-live="polite"

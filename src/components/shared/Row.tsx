@@ -29,6 +29,7 @@ export interface RowProps {
   action?: IconButtonProps;
   role?: 'button' | 'link' | 'radio' | 'checkbox' | 'switch';
   isChecked?: boolean;
+  isExpanded?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -68,13 +69,14 @@ function RowContent({
 }
 
 export function Row(props: RowProps) {
-  const { action, role = 'button', isChecked, onPress, onLongPress } = props;
+  const { action, role = 'button', isChecked, isExpanded, onPress, onLongPress } = props;
   return (
     <View style={styles.row}>
       {onPress ? (
         <TouchableRipple
           role={role}
           aria-checked={isChecked}
+          aria-expanded={isExpanded}
           onPress={() => onPress()}
           onLongPress={onLongPress}
           style={styles.main}

@@ -24,7 +24,7 @@ export function EarlierResults({ kind, excludedId }: { kind: TestKind; excludedI
             key={result.id}
             title={summarizeToolResult(result)}
             details={[describeOrigin(result, now)]}
-            onPress={() => navigation.push('ToolResult', { resultId: result.id })}
+            onPress={() => navigation.navigate('ToolResult', { resultId: result.id })}
           />
         ))}
       </RowGroup>

@@ -140,7 +140,7 @@ it('offers the plans again when the store does not recognize the purchase', asyn
 
   await pressButton(SUBSCRIBE_LABEL);
 
-  expect(screen.getByText(/The store didn’t recognize this purchase/)).toBeVisible();
+  expect(screen.getByText(/The store hasn’t confirmed this purchase/)).toBeVisible();
   expect(screen.getAllByRole('radio')).toHaveLength(3);
 });
 
