@@ -15,7 +15,7 @@ export function selectScanEvents(sql: SqlExecutor, scanId: string): Promise<Date
   return sql.queryRows(`${SELECT_EVENTS} WHERE scans.id = ? ORDER BY event_key`, [scanId]);
 }
 
-/** Returns up to `limit` events of undeleted devices, those of the newest scan first. */
+/** Returns up to `limit` events of undeleted devices: newest scan first, then additions first. */
 export function selectLatestEvents(
   sql: SqlExecutor,
   networkId: string,
@@ -23,7 +23,7 @@ export function selectLatestEvents(
 ): Promise<DatedChangeEvent[]> {
   return sql.queryRows(
     `${SELECT_EVENTS} WHERE network_id = ? AND deleted = 0
-     ORDER BY scan_key DESC, event_key LIMIT ?`,
+     ORDER BY scan_key DESC, kind <> 'added', event_key LIMIT ?`,
     [networkId, limit],
   );
 }

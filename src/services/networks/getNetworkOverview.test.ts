@@ -42,6 +42,19 @@ it('limits recent changes to 5 devices', async () => {
   expect(recentChanges).toHaveLength(5);
 });
 
+it('lists a new device ahead of five other changes of its scan', async () => {
+  const buildHosts = (openPorts) =>
+    range(10, 15).map((octet) =>
+      buildHost({ ip: `192.0.2.${octet}`, stableId: `udn-${octet}`, openPorts }),
+    );
+  await recordScan(services, [ROUTER, ...buildHosts([])]);
+  await recordScan(services, [ROUTER, ...buildHosts([22]), VISITOR]);
+
+  const { recentChanges } = await getNetworkOverview(services, networkId);
+
+  expect(recentChanges[0]).toMatchObject({ kind: 'added', device: { ip: VISITOR.ip } });
+});
+
 it('omits the changes of deleted devices', async () => {
   await recordScan(services, [ROUTER, VISITOR]);
 
