@@ -59,6 +59,8 @@ export interface Device extends SeenInterval {
   isThisPhone: boolean;
   isGateway: boolean;
   mergedIntoDeviceId: string | null;
+  /** Set on a device that the user split from another, so that no merge of the two is suggested. */
+  splitFromDeviceId?: string;
   /** The latest address. */
   ip: string;
   /** Newest first. */

@@ -31,6 +31,7 @@ export function MergedRecordsSection({ records, now }: { records: DeviceSummary[
             title={formatDeviceName(record)}
             details={[
               joinDetails(record.ip, formatDayRange(record.firstSeen, record.lastSeen, now)),
+              record.note,
             ]}
             trailing={
               <AppText variant="strong" color="primary" maxFontSizeMultiplier={1.3}>

@@ -75,6 +75,7 @@ export const deviceAttributesSchema = z.toZod<DeviceAttributes>()(
     note: z.string(),
     customType: z.enum(DEVICE_TYPES).nullable(),
     confirmedState: z.object({ ...observedFields, lastSeen: timeSchema }).nullable(),
+    splitFromDeviceId: z.string().optional(),
     isIdentityAnswered: z.boolean(),
     inLastCompletedScan: z.boolean(),
   }),

@@ -33,7 +33,12 @@ function createSplitDevice(device: Device, id: string, firstSeen: number): Devic
     clues,
     matchMethod: device.lastSeen === firstSeen ? 'new' : device.matchMethod,
   });
-  return { ...created, isIdentityAnswered: true, inLastCompletedScan: device.inLastCompletedScan };
+  return {
+    ...created,
+    splitFromDeviceId: device.id,
+    isIdentityAnswered: true,
+    inLastCompletedScan: device.inLastCompletedScan,
+  };
 }
 
 /**

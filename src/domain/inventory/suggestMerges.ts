@@ -20,6 +20,8 @@ function listNames(evidence: Evidence): string[] {
 }
 
 function findReason(device: Device, evidence: Evidence, other: Device): Reason | null {
+  if (device.splitFromDeviceId === other.id || other.splitFromDeviceId === device.id) return null;
+
   const otherEvidence = extractEvidence(other.clues);
   if (hasModelConflict(evidence, otherEvidence)) return null;
   if (intersection(listNames(evidence), listNames(otherEvidence)).length > 0) return 'sameName';

@@ -125,3 +125,12 @@ it("gives the new device none of the original's open ports", async () => {
     deviceType: 'unknown',
   });
 });
+
+it('suggests no merge of the two devices', async () => {
+  await recordScan(services, [ROUTER, STRANGER]);
+
+  const createdId = await splitDeviceIdentity(services, printerId);
+
+  expect(await getDeviceDetail(services, createdId)).toMatchObject({ mergeSuggestions: [] });
+  expect(await getDeviceDetail(services, printerId)).toMatchObject({ mergeSuggestions: [] });
+});
