@@ -22,7 +22,7 @@ export const UDP_REPLY_TIMEOUT_MS = 330;
 
 export const BANNER_READ_LIMITS = { maxBytes: 1024, timeoutMs: 1500 };
 export const PAGE_READ_LIMITS = { maxBytes: 16 * 1024, timeoutMs: 2500 };
-export const DESCRIPTION_READ_LIMITS = { maxBytes: 256 * 1024, timeoutMs: 2500 };
+export const DESCRIPTION_READ_LIMITS = { maxBytes: 64 * 1024, timeoutMs: 2500 };
 
 /** The largest mDNS packet (RFC 6762, section 17). */
 export const MAX_DATAGRAM_BYTES = 9000;

@@ -8,7 +8,7 @@ import { i18n } from './index';
 /** `inline` is for the middle of a sentence: "today", not "Today". */
 type TextPosition = 'start' | 'inline';
 
-// An undefined locale selects the phone's own date order and 12 or 24-hour clock.
+// An undefined locale selects the date order and hour cycle of the phone's locale.
 const timeFormat = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
 const dayFormat = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
 const dateFormat = new Intl.DateTimeFormat(undefined, {

@@ -1,5 +1,3 @@
-import { isEqual } from 'es-toolkit';
-
 import { SCAN_PORTS } from '@/config/scan';
 import type { Clue } from '@/types/clue';
 import type { DiscoveredHost, PortProbeResult, ResponseMethod } from '@/types/probe';
@@ -48,6 +46,8 @@ function buildHost(record: AddressRecord, interceptedPorts: number[]): Discovere
 export class HostRegistry {
   private readonly records = new Map<string, AddressRecord>();
   private readonly hosts = new Map<string, DiscoveredHost>();
+  /** A host changes with each port result, so it is rebuilt only when it is read. */
+  private readonly staleRecords = new Set<AddressRecord>();
   private readonly responderListeners: ((ip: string) => void)[] = [];
   private readonly changeListeners: ((ip: string) => void)[] = [];
   private interceptedPorts: number[] = [];
@@ -84,6 +84,8 @@ export class HostRegistry {
 
   /** In order of first response. */
   listHosts(): DiscoveredHost[] {
+    this.staleRecords.forEach((record) => this.rebuildHost(record));
+    this.staleRecords.clear();
     return [...this.hosts.values()];
   }
 
@@ -112,6 +114,7 @@ export class HostRegistry {
 
   /** Discards the results and banner clues of `ports` on every host. */
   recordInterceptedPorts(ports: number[]): void {
+    if (ports.length === 0) return;
     this.interceptedPorts = ports;
     this.records.forEach((record) => this.rebuildHost(record));
   }
@@ -122,7 +125,8 @@ export class HostRegistry {
 
     const wasHost = this.hasResponded(ip);
     applyUpdate(record);
-    this.rebuildHost(record);
+    if (wasHost) this.staleRecords.add(record);
+    else this.rebuildHost(record);
     if (!wasHost && this.hasResponded(ip)) {
       this.responderListeners.forEach((listener) => listener(ip));
     }
@@ -131,6 +135,9 @@ export class HostRegistry {
 
   private rebuildHost(record: AddressRecord): void {
     const host = buildHost(record, this.interceptedPorts);
-    if (host && !isEqual(host, this.hosts.get(record.ip))) this.hosts.set(record.ip, host);
+    // On Hermes, native serialization is faster than a deep comparison in JavaScript.
+    if (host && JSON.stringify(host) !== JSON.stringify(this.hosts.get(record.ip))) {
+      this.hosts.set(record.ip, host);
+    }
   }
 }

@@ -5,6 +5,8 @@ import { hasDecodingError } from '@/scanner/clues';
 const STATUS_LINE = /^(HTTP|RTSP)\/\d(?:\.\d)? +(\d{3})\b/i;
 const HEADER_TERMINATOR = /\r?\n\r?\n/;
 const LATIN1_DECLARATION = /(charset|encoding)=["']?(iso-8859-15?|windows-1252)\b/i;
+const NON_ASCII_SEQUENCE = /[\x80-\xff]+/g;
+const MAX_ARGUMENT_COUNT = 4096;
 
 export const DEFAULT_HTTP_PORT = 80;
 
@@ -41,9 +43,21 @@ export function encodeGetRequest(ip: string, port: number, path: string): Uint8A
   ]);
 }
 
+/** On a phone, `Buffer` converts byte by byte in JavaScript, and so does a spread argument. */
+function decodeLatin1(bytes: Uint8Array): string {
+  let text = '';
+  for (let offset = 0; offset < bytes.length; offset += MAX_ARGUMENT_COUNT) {
+    const charCodes = bytes.subarray(offset, offset + MAX_ARGUMENT_COUNT);
+    text += Reflect.apply(String.fromCharCode, null, charCodes);
+  }
+  return text;
+}
+
 /** Valid UTF-8 takes precedence, because servers declare Latin-1 by default. */
 function decodeText(latin1Text: string, isLatin1Allowed: boolean): string {
-  const text = Buffer.from(latin1Text, 'latin1').toString('utf8');
+  const text = latin1Text.replace(NON_ASCII_SEQUENCE, (sequence) =>
+    Buffer.from(sequence, 'latin1').toString('utf8'),
+  );
   return isLatin1Allowed && hasDecodingError(text) ? latin1Text : text;
 }
 
@@ -79,7 +93,7 @@ function extractBody(text: string, headers: Map<string, string>): RawBody {
 
 /** Returns null unless `received` starts with a status line and a complete header section. */
 export function parseHttpResponse(received: Uint8Array): HttpResponse | null {
-  const text = Buffer.from(received).toString('latin1');
+  const text = decodeLatin1(received);
   const [, protocol, statusCode] = STATUS_LINE.exec(text) ?? [];
   const terminator = HEADER_TERMINATOR.exec(text);
   if (!protocol || !terminator) return null;

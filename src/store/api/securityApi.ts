@@ -6,6 +6,8 @@ const securityApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getSecurityChecks: build.query({
       queryFn: createQueryFn(getSecurityChecks),
+      // Every check refers to its device, which structural sharing would compare once for each.
+      structuralSharing: false,
       providesTags: ['Inventory'],
     }),
   }),
