@@ -22,7 +22,7 @@ export const baseApi = createApi({
   endpoints: () => ({}),
 });
 
-export function serializeError(error: unknown): QueryError {
+function serializeError(error: unknown): QueryError {
   return {
     errorCode: error instanceof AppError ? error.code : 'unexpected',
     message: String(error),
