@@ -11,6 +11,7 @@ import { FakeAttestation } from './fakes/FakeAttestation';
 import { BILLING_OUTCOMES, FakeBilling } from './fakes/FakeBilling';
 import type { FakeClock } from './fakes/FakeClock';
 import { FakeVerificationApi, VERIFICATION_OUTCOMES } from './fakes/FakeVerificationApi';
+import { advanceClock } from './panel/advanceClock';
 import type { PanelAction, PanelSection } from './panel/types';
 
 function listOutcomeActions<Outcome extends string>(
@@ -41,15 +42,10 @@ export function createDevPlan(apiClient: ApiClient, clock: FakeClock) {
   // Not the keychain: a store build on the same iPhone would find the fake purchases there.
   const recordServices = { clock, entitlementStorage: AsyncStorage };
 
-  function advanceClock(durationMs: number): string {
-    clock.advanceTime(durationMs);
-    return `The clock reads ${new Date(clock.getTime()).toLocaleString()}.`;
-  }
-
-  async function endTrial(): Promise<string> {
+  async function advanceToTrialEnd(): Promise<string> {
     const { elapsedMs, latestTime } = (await loadRecord(recordServices)).trialStopwatch;
     const trialEnd = latestTime + TRIAL_MS - elapsedMs;
-    return advanceClock(Math.max(0, trialEnd - clock.getTime()));
+    return advanceClock(clock, Math.max(0, trialEnd - clock.getTime()));
   }
 
   async function resetPlan(): Promise<string> {
@@ -66,8 +62,11 @@ export function createDevPlan(apiClient: ApiClient, clock: FakeClock) {
     description:
       'End the trial, and choose how the store and the verification server answer. Purchases are fake.',
     actions: [
-      { label: `Advance to day ${TRIAL_DAYS + 1}`, run: endTrial },
-      { label: `Advance ${GRACE_PERIOD_DAYS} days`, run: () => advanceClock(GRACE_PERIOD_MS) },
+      { label: `Advance to day ${TRIAL_DAYS + 1}`, run: advanceToTrialEnd },
+      {
+        label: `Advance ${GRACE_PERIOD_DAYS} days`,
+        run: () => advanceClock(clock, GRACE_PERIOD_MS),
+      },
       { label: 'Reset trial and purchases', run: resetPlan },
       ...listOutcomeActions('Billing', billing, BILLING_OUTCOMES),
       {

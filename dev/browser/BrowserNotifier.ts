@@ -1,6 +1,6 @@
 import type { NotificationBatch } from '@/types/services';
+import { ListenerSet } from '@/utils/ListenerSet';
 import { FakeNotifier } from '@dev/fakes/FakeNotifier';
-import { ListenerSet } from '@dev/fakes/ListenerSet';
 
 /** Reports its latest notification, so that `NotificationBanner` can draw it. */
 export class BrowserNotifier extends FakeNotifier {

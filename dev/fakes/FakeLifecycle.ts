@@ -1,6 +1,5 @@
 import type { AppLifecycle, AppLifecycleState, Unsubscribe } from '@/types/services';
-
-import { ListenerSet } from './ListenerSet';
+import { ListenerSet } from '@/utils/ListenerSet';
 
 export class FakeLifecycle implements AppLifecycle {
   private readonly listeners = new ListenerSet<AppLifecycleState>();

@@ -5,8 +5,7 @@ import type {
   PermissionStatus,
   Unsubscribe,
 } from '@/types/services';
-
-import { ListenerSet } from './ListenerSet';
+import { ListenerSet } from '@/utils/ListenerSet';
 
 export class FakeNotifier implements Notifier {
   readonly scheduledBatches: NotificationBatch[] = [];

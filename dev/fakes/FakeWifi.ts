@@ -1,8 +1,8 @@
 import type { Unsubscribe, WifiService } from '@/types/services';
 import type { ConnectionType, NearbyNetwork, WifiInfo } from '@/types/wifi';
+import { ListenerSet } from '@/utils/ListenerSet';
 
 import type { FakePermissions } from './FakePermissions';
-import { ListenerSet } from './ListenerSet';
 
 /** Withholds the SSID, the BSSID and nearby networks without location access, as a phone does. */
 export class FakeWifi implements WifiService {

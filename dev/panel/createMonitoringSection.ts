@@ -19,7 +19,7 @@ async function runTask(services: Services): Promise<string> {
 
 /** Without `fakes`, the services are a phone's. */
 export function createMonitoringSection(services: Services, fakes?: FakeServices): PanelSection {
-  const run = () => runTask(services);
+  const runAction = () => runTask(services);
   return {
     title: 'Monitoring',
     description:
@@ -27,7 +27,7 @@ export function createMonitoringSection(services: Services, fakes?: FakeServices
     actions: [
       {
         label: 'Run the background task',
-        run: fakes ? () => withoutLocationAccess(fakes, run) : run,
+        run: fakes ? () => withoutLocationAccess(fakes, runAction) : runAction,
       },
     ],
   };

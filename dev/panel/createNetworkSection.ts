@@ -3,7 +3,12 @@ import { listNetworks } from '@/services/networks/listNetworks';
 import type { Services } from '@/types/services';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { loadSampleHistory } from '@dev/sample/loadSampleHistory';
-import { clearCameraName, joinVisitor, movePrinter, removeTablet } from '@dev/sample/sampleChanges';
+import {
+  clearCameraName,
+  addVisitorHost,
+  movePrinter,
+  removeTablet,
+} from '@dev/sample/sampleChanges';
 import { SAMPLE_HOSTS, SAMPLE_WIFI } from '@dev/sample/sampleHome';
 import { OFFICE_HOSTS, OFFICE_WIFI } from '@dev/sample/sampleOffice';
 
@@ -13,7 +18,7 @@ export function createNetworkSection(
   services: Services,
   { scanProbe, wifi }: FakeServices,
 ): PanelSection {
-  function createHostAction(label: string, changeHosts: typeof joinVisitor): PanelAction {
+  function createHostAction(label: string, changeHosts: typeof addVisitorHost): PanelAction {
     return {
       label,
       run: () => {
@@ -29,7 +34,7 @@ export function createNetworkSection(
     return `Joined ${wifiInfo.ssid}.`;
   }
 
-  function dropWifi(): string {
+  function disconnectWifi(): string {
     wifi.setWifiInfo(null);
     return 'Wi-Fi is off.';
   }
@@ -45,11 +50,11 @@ export function createNetworkSection(
     title: 'Network',
     description: 'Changes what the next scan finds.',
     actions: [
-      createHostAction('Join a device', joinVisitor),
+      createHostAction('Join a device', addVisitorHost),
       createHostAction('Move the printer', movePrinter),
       createHostAction('Remove the tablet', removeTablet),
       createHostAction('Clear the camera’s name', clearCameraName),
-      { label: 'Drop Wi-Fi', run: dropWifi },
+      { label: 'Drop Wi-Fi', run: disconnectWifi },
       { label: 'Join the home', run: () => joinNetwork(SAMPLE_WIFI, SAMPLE_HOSTS) },
       { label: 'Join the office', run: () => joinNetwork(OFFICE_WIFI, OFFICE_HOSTS) },
       { label: 'Load a month of history', run: replaceHistory },

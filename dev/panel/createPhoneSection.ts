@@ -2,6 +2,7 @@ import { DAY_MS } from '@/config/time';
 import type { PermissionStatus } from '@/types/services';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 
+import { advanceClock } from './advanceClock';
 import type { PanelSection } from './types';
 
 function invertPermission(status: PermissionStatus): PermissionStatus {
@@ -34,11 +35,6 @@ export function createPhoneSection({
     return `Mobile data enabled: ${wifi.hasMobileData}.`;
   }
 
-  function advanceClock(dayCount: number): string {
-    clock.advanceTime(dayCount * DAY_MS);
-    return `The clock reads ${new Date(clock.getTime()).toLocaleString()}.`;
-  }
-
   return {
     title: 'Phone',
     description: 'Permissions, mobile data and the clock.',
@@ -59,8 +55,8 @@ export function createPhoneSection({
         isActive: () => permissions.isLocalNetworkGranted,
       },
       { label: 'Toggle mobile data', run: toggleMobileData, isActive: () => wifi.hasMobileData },
-      { label: 'Advance 1 day', run: () => advanceClock(1) },
-      { label: 'Advance 14 days', run: () => advanceClock(14) },
+      { label: 'Advance 1 day', run: () => advanceClock(clock, DAY_MS) },
+      { label: 'Advance 14 days', run: () => advanceClock(clock, 14 * DAY_MS) },
     ],
   };
 }

@@ -9,7 +9,7 @@ const PRINTER_IPS: Record<string, string> = {
 const TABLET_IP = '192.168.1.180';
 const CAMERA_IP = '192.168.1.77';
 
-export function joinVisitor(hosts: DiscoveredHost[]): DiscoveredHost[] {
+export function addVisitorHost(hosts: DiscoveredHost[]): DiscoveredHost[] {
   const visitor = SAMPLE_VISITORS.find(({ ip }) => hosts.every((host) => host.ip !== ip));
   return visitor ? [...hosts, visitor] : hosts;
 }

@@ -1,5 +1,6 @@
 import { compact, pick } from 'es-toolkit';
 
+import { listPortsInState } from '@/domain/network/listPortsInState';
 import { getDeviceDetail } from '@/services/devices/getDeviceDetail';
 import { getScanResult } from '@/services/scan/getScanResult';
 import { getSecurityChecks } from '@/services/security/getSecurityChecks';
@@ -21,7 +22,7 @@ async function buildDeviceReport(services: ScanCommandServices, observation: Obs
       'identityUnconfirmed',
       'isThisPhone',
     ]),
-    openPorts: observation.ports.filter(({ state }) => state === 'open').map(({ port }) => port),
+    openPorts: listPortsInState(observation.ports, 'open'),
     clues: device.clues.map((clue) => pick(clue, ['source', 'serviceType', 'kind', 'value'])),
   };
 }

@@ -3,6 +3,7 @@ import type { ZodType } from 'zod';
 
 import { errorResponseSchema } from '@/types/api';
 import { RequestError, type RequestFailure } from '@/types/errors';
+import { addAbortListener } from '@/utils/addAbortListener';
 
 export const API_TIMEOUT_MS = 8000;
 
@@ -46,15 +47,14 @@ export function createApiClient(
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
     const timer = setTimeout(abortRequest, timeout);
-    if (request.signal?.aborted) abortRequest();
-    request.signal?.addEventListener('abort', abortRequest);
+    const removeAbortListener = addAbortListener(request.signal, abortRequest);
     try {
       return await http.request<unknown>({ ...request, signal: controller.signal });
     } catch (error) {
       throw convertError(error, request);
     } finally {
       clearTimeout(timer);
-      request.signal?.removeEventListener('abort', abortRequest);
+      removeAbortListener();
     }
   }
 

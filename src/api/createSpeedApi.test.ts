@@ -7,7 +7,7 @@ import { serveResponses } from './testing/serveResponses';
 
 const options = { signal: new AbortController().signal };
 
-async function connectTo(listener) {
+async function connectToServer(listener) {
   return createSpeedApi(createApiClient(await serveResponses(listener), { adapter: 'fetch' }));
 }
 
@@ -17,13 +17,13 @@ describe.each([
   ['uploadBytes', (api) => api.uploadBytes(8000, options)],
 ])('%s', (_name, sendRequest) => {
   it('rejects the 200 page of a captive portal', async () => {
-    const api = await connectTo((_, response) => response.end('<h1>Sign in</h1>'));
+    const api = await connectToServer((_, response) => response.end('<h1>Sign in</h1>'));
 
     await expect(sendRequest(api)).rejects.toMatchObject({ failure: 'foreignResponse' });
   });
 
   it('rejects a redirect to a captive portal', async () => {
-    const api = await connectTo(({ url }, response) => {
+    const api = await connectToServer(({ url }, response) => {
       if (url !== '/login') response.writeHead(302, { Location: '/login' });
       response.end('<h1>Sign in</h1>');
     });
@@ -33,7 +33,7 @@ describe.each([
 });
 
 it('rejects an upload whose receivedBytes differs from byteCount', async () => {
-  const api = await connectTo((_, response) => response.end('{"receivedBytes":10}'));
+  const api = await connectToServer((_, response) => response.end('{"receivedBytes":10}'));
 
   await expect(api.uploadBytes(8000, options)).rejects.toMatchObject({
     failure: 'foreignResponse',
@@ -42,7 +42,7 @@ it('rejects an upload whose receivedBytes differs from byteCount', async () => {
 
 it('uploads byteCount bytes that gzip cannot reduce below 80%', async () => {
   let body;
-  const api = await connectTo(async (request, response) => {
+  const api = await connectToServer(async (request, response) => {
     body = await buffer(request);
     response.end(JSON.stringify({ receivedBytes: body.length }));
   });

@@ -1,40 +1,50 @@
+import { text } from 'node:stream/consumers';
+
 import { DAY_MS } from '@/config/time';
 import { getEntitlement } from '@/services/entitlement/access';
 import { purchasePlan } from '@/services/entitlement/purchasePlan';
 import { verifyPlan } from '@/services/entitlement/verifyPlan';
 import { FAKE_ATTESTATION_TOKEN } from '@dev/fakes/fakePurchaseToken';
-import { FakeVerificationServer } from '@dev/node/FakeVerificationServer';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { endTrial } from '@dev/testing/endTrial';
 
 import { createApiClient } from './createApiClient';
 import { createVerificationApi } from './createVerificationApi';
+import { serveResponses, stopServers } from './testing/serveResponses';
 
 const ACTIVE_BODY = { plan: 'yearly', status: 'active', expiresAt: '2028-01-22T09:14:00.000Z' };
 
-let server;
+/** Null leaves each request unanswered. */
+let serverResponse;
+let receivedRequests;
 let services;
 
+async function handleRequest(request, response) {
+  receivedRequests.push({ method: request.method, url: request.url, body: await text(request) });
+  if (!serverResponse) return;
+  response.writeHead(serverResponse.status, { 'Content-Type': 'application/json' });
+  response.end(JSON.stringify(serverResponse.body));
+}
+
 beforeEach(async () => {
-  server = new FakeVerificationServer();
-  server.response = { status: 200, body: ACTIVE_BODY };
-  const verificationApi = createVerificationApi(createApiClient(await server.startListening()));
+  receivedRequests = [];
+  serverResponse = { status: 200, body: ACTIVE_BODY };
+  const serverUrl = await serveResponses(handleRequest);
+  const verificationApi = createVerificationApi(createApiClient(serverUrl));
   services = { ...createTestServices(), verificationApi };
   await endTrial(services);
   await purchasePlan(services, 'yearly');
 });
 
-afterEach(() => server.stopListening());
-
 function setErrorResponse(status: number, code: string) {
-  server.response = { status, body: { code, message: code } };
+  serverResponse = { status, body: { code, message: code } };
 }
 
 it('sends only the purchase token, the product id and the attestation', async () => {
   const [purchase] = await services.billing.currentPurchases();
 
-  expect(server.requests).toMatchObject([{ method: 'POST', url: '/verify' }]);
-  expect(JSON.parse(server.requests[0].body)).toEqual({
+  expect(receivedRequests).toMatchObject([{ method: 'POST', url: '/verify' }]);
+  expect(JSON.parse(receivedRequests[0].body)).toEqual({
     ...purchase,
     attestation: { kind: 'playIntegrity', token: FAKE_ATTESTATION_TOKEN },
   });
@@ -49,7 +59,7 @@ it('activates the plan on status 200', async () => {
 });
 
 it('ends the plan at once on an expired response', async () => {
-  server.response = { status: 200, body: { ...ACTIVE_BODY, status: 'expired' } };
+  serverResponse = { status: 200, body: { ...ACTIVE_BODY, status: 'expired' } };
 
   await verifyPlan(services);
 
@@ -65,9 +75,9 @@ it.each([
   ],
   ['429', 'serviceUnavailable', () => setErrorResponse(429, 'rateLimited')],
   ['503', 'serviceUnavailable', () => setErrorResponse(503, 'unavailable')],
-  ['a timeout', 'serviceUnavailable', () => (server.response = null)],
-  ['a captive portal', 'offline', () => (server.response = { status: 200, body: 'Sign in' })],
-  ['an offline error', 'offline', () => server.stopListening()],
+  ['a timeout', 'serviceUnavailable', () => (serverResponse = null)],
+  ['a captive portal', 'offline', () => (serverResponse = { status: 200, body: 'Sign in' })],
+  ['an offline error', 'offline', stopServers],
 ])(
   'keeps the plan for exactly 7 days after %s',
   async (_name, expectedOutcome, configureServer) => {
@@ -86,8 +96,8 @@ it.each([
 );
 
 it('requests an App Attest challenge', async () => {
-  server.response = { status: 200, body: { challenge: 'Y2hhbGxlbmdl' } };
+  serverResponse = { status: 200, body: { challenge: 'Y2hhbGxlbmdl' } };
 
   expect(await services.verificationApi.requestChallenge()).toBe('Y2hhbGxlbmdl');
-  expect(server.requests[1]).toMatchObject({ method: 'POST', url: '/attestation/challenge' });
+  expect(receivedRequests[1]).toMatchObject({ method: 'POST', url: '/attestation/challenge' });
 });

@@ -1,3 +1,4 @@
+import { listPortsInState } from '@/domain/network/listPortsInState';
 import { buildPorts } from '@dev/fakes/buildHost';
 
 import { decodePorts, encodePorts } from './portEncoding';
@@ -11,7 +12,7 @@ it.each(['closed', 'filtered', 'inconclusive'])('restores open and %s ports', (o
 it('keeps the port order that stored rows depend on', () => {
   const ports = decodePorts({ portStates: 'o'.repeat(14), portDetails: '[]' });
 
-  expect(ports.filter(({ state }) => state === 'open').map(({ port }) => port)).toEqual([
+  expect(listPortsInState(ports, 'open')).toEqual([
     22, 23, 53, 80, 139, 443, 445, 554, 1883, 3389, 5000, 8080, 8443, 9100,
   ]);
 });

@@ -12,13 +12,13 @@ import { useConfirmation } from './useConfirmation';
 import { useLongOperation } from './useLongOperation';
 import { useShowMessage } from './useShowMessage';
 
-type BackupProblem = BackupDefect | 'databaseOversized';
+type BackupFailure = BackupDefect | 'databaseOversized';
 
 export function useBackup() {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const showMessage = useShowMessage();
-  const [problem, setProblem] = useState<BackupProblem | null>(null);
+  const [failure, setFailure] = useState<BackupFailure | null>(null);
   const [runShare, { isRunning: isSharing }] = useLongOperation(shareBackup, ['Inventory']);
   const [runPick, { isRunning: isValidating }] = useLongOperation(pickBackup);
   const [runRestore, { isRunning: isRestoring }] = useLongOperation(restoreBackup, TAG_TYPES);
@@ -27,10 +27,10 @@ export function useBackup() {
 
   async function startBackup() {
     if (isBusy) return;
-    setProblem(null);
+    setFailure(null);
     const outcome = await runShare();
     if (outcome === null) showMessage(t('storage.backup.failed'));
-    else if (outcome.kind === 'oversized') setProblem('databaseOversized');
+    else if (outcome.kind === 'oversized') setFailure('databaseOversized');
   }
 
   async function confirmRestore(backup: ValidatedBackup) {
@@ -50,11 +50,11 @@ export function useBackup() {
 
   async function startRestore() {
     if (isBusy) return;
-    setProblem(null);
+    setFailure(null);
     const outcome = await runPick();
-    if (outcome?.kind === 'rejected') setProblem(outcome.defect);
+    if (outcome?.kind === 'rejected') setFailure(outcome.defect);
     if (outcome?.kind === 'validated') await confirmRestore(outcome.backup);
   }
 
-  return { startBackup, startRestore, problem, isSharing, isValidating, isRestoring };
+  return { startBackup, startRestore, failure, isSharing, isValidating, isRestoring };
 }

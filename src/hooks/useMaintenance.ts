@@ -15,7 +15,7 @@ export function useMaintenance(isAppPrepared: boolean): void {
   useEffect(() => {
     if (!isAppPrepared) return;
 
-    async function maintainData() {
+    async function reloadAfterMaintenance() {
       await runDueMaintenance(services);
       dispatch(baseApi.util.invalidateTags([...TAG_TYPES]));
     }
@@ -23,9 +23,9 @@ export function useMaintenance(isAppPrepared: boolean): void {
     synchronizeSchedule(services).catch((error: unknown) =>
       console.warn('synchronizeSchedule failed', error),
     );
-    void maintainData();
+    void reloadAfterMaintenance();
     return services.lifecycle.addStateListener((state) => {
-      if (state === 'foreground') void maintainData();
+      if (state === 'foreground') void reloadAfterMaintenance();
     });
   }, [isAppPrepared, services, dispatch]);
 }

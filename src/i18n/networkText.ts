@@ -16,6 +16,6 @@ export function describeNetwork({
 }
 
 /** Tells networks with equal names apart in a list of options. */
-export function summarizeNetwork({ deviceCount, subnetCidr }: NetworkSummary): string {
+export function describeNetworkOption({ deviceCount, subnetCidr }: NetworkSummary): string {
   return joinDetails(i18n.t('device.count', { count: deviceCount }), subnetCidr);
 }

@@ -14,11 +14,7 @@ import { i18n } from './index';
 import { joinDetails } from './joinDetails';
 import { formatMeasurement, formatQuantity } from './quantityText';
 
-export function summarizeWifiDetails({
-  rssiDbm,
-  frequencyMhz,
-  linkSpeedMbps,
-}: WifiDetails): string {
+export function describeWifiDetails({ rssiDbm, frequencyMhz, linkSpeedMbps }: WifiDetails): string {
   const channel = findChannel(frequencyMhz);
   return joinDetails(
     rssiDbm !== null && formatQuantity(rssiDbm, 'dbm'),
@@ -28,7 +24,7 @@ export function summarizeWifiDetails({
   );
 }
 
-export function summarizePingSeries({ lossPct, jitterMs }: PingSeries): string {
+export function describePingSeries({ lossPct, jitterMs }: PingSeries): string {
   return joinDetails(
     i18n.t('tools.stability.loss', { value: formatQuantity(lossPct, 'percent') }),
     jitterMs !== null &&
@@ -47,7 +43,7 @@ export function formatChannelAdvice(survey: ChannelSurvey, band: WifiBand): stri
     : i18n.t('tools.channels.advice.change', { current, leastBusy });
 }
 
-export function summarizeToolResult({ kind, payload }: ToolResult): string {
+export function describeToolResult({ kind, payload }: ToolResult): string {
   switch (kind) {
     case 'speed':
       return i18n.t('tools.speed.summary', {
@@ -55,11 +51,11 @@ export function summarizeToolResult({ kind, payload }: ToolResult): string {
         up: formatMeasurement(payload.upMbps),
       });
     case 'stability':
-      return summarizePingSeries(payload);
+      return describePingSeries(payload);
     case 'channels':
       return i18n.t('tools.channels.count', { count: payload.accessPoints.length });
     case 'wifiInfo':
-      return summarizeWifiDetails(payload);
+      return describeWifiDetails(payload);
   }
 }
 

@@ -1,8 +1,9 @@
 import { SCAN_PORTS } from '@/config/scan';
 import type { Clue } from '@/types/clue';
 import type { DiscoveredHost, PortProbeResult, ResponseMethod } from '@/types/probe';
+import { ListenerSet } from '@/utils/ListenerSet';
 
-import { mergeClues } from './clues';
+import { canonicalizeClues } from './clues';
 
 /** A host reports the first of these that responded, whatever the order of its replies. */
 const METHOD_PRECEDENCE: ResponseMethod[] = ['self', 'ping', 'mdns', 'netbios', 'ssdp', 'tcp'];
@@ -34,7 +35,7 @@ function buildHost(record: AddressRecord, interceptedPorts: number[]): Discovere
     ip,
     responseMethod,
     rttMs: rttMsByMethod.get('ping') ?? rttMsByMethod.get('tcp') ?? null,
-    clues: mergeClues([...record.clues, ...portEvidence.flatMap(({ clues }) => clues)]),
+    clues: canonicalizeClues([...record.clues, ...portEvidence.flatMap(({ clues }) => clues)]),
     ports: portEvidence.map(({ result }) => result),
   };
 }
@@ -48,8 +49,8 @@ export class HostRegistry {
   private readonly hosts = new Map<string, DiscoveredHost>();
   /** A host changes with each port result, so it is rebuilt only when it is read. */
   private readonly staleRecords = new Set<AddressRecord>();
-  private readonly responderListeners: ((ip: string) => void)[] = [];
-  private readonly changeListeners: ((ip: string) => void)[] = [];
+  private readonly responderListeners = new ListenerSet<string>();
+  private readonly changeListeners = new ListenerSet<string>();
   private interceptedPorts: number[] = [];
 
   constructor(addresses: string[]) {
@@ -61,11 +62,11 @@ export class HostRegistry {
 
   /** `listener` is called once for each host, at its first response. */
   addResponderListener(listener: (ip: string) => void): void {
-    this.responderListeners.push(listener);
+    this.responderListeners.add(listener);
   }
 
   addChangeListener(listener: (ip: string) => void): void {
-    this.changeListeners.push(listener);
+    this.changeListeners.add(listener);
   }
 
   /** False for the phone's own address and for an address outside the scan. */
@@ -104,7 +105,7 @@ export class HostRegistry {
 
   recordClues(ip: string, clues: Clue[]): void {
     this.updateRecord(ip, (record) => {
-      record.clues = mergeClues([...record.clues, ...clues]);
+      record.clues = canonicalizeClues([...record.clues, ...clues]);
     });
   }
 
@@ -128,9 +129,9 @@ export class HostRegistry {
     if (wasHost) this.staleRecords.add(record);
     else this.rebuildHost(record);
     if (!wasHost && this.hasResponded(ip)) {
-      this.responderListeners.forEach((listener) => listener(ip));
+      this.responderListeners.emit(ip);
     }
-    this.changeListeners.forEach((listener) => listener(ip));
+    this.changeListeners.emit(ip);
   }
 
   private rebuildHost(record: AddressRecord): void {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { MAX_CLUES_PER_KIND, MAX_TEXT_LENGTH } from '@/config/scan';
 
-import { createClues, mergeClues } from './clues';
+import { createClues, canonicalizeClues } from './clues';
 import { PROPERTY_OPTIONS } from './testing/clueAssertions';
 
 it.each([
@@ -36,12 +36,12 @@ it('caps a value without splitting a surrogate pair', () => {
   expect(value).toBe(`a${'📺'.repeat(MAX_TEXT_LENGTH - 1)}`);
 });
 
-describe('mergeClues', () => {
+describe('canonicalizeClues', () => {
   const service = range(50).map((index) => `_service${index % 40}._tcp`);
   const clues = createClues('mdns', { service, stableId: '4f1c2d3e' });
 
   it('caps one kind without displacing another', () => {
-    const kinds = mergeClues(clues).map(({ kind }) => kind);
+    const kinds = canonicalizeClues(clues).map(({ kind }) => kind);
 
     expect(kinds).toEqual([...Array(MAX_CLUES_PER_KIND).fill('service'), 'stableId']);
   });
@@ -51,8 +51,11 @@ describe('mergeClues', () => {
 
     fc.assert(
       fc.property(permutations, (permutation) => {
-        const merged = permutation.reduce((previous, clue) => mergeClues([...previous, clue]), []);
-        expect(merged).toEqual(mergeClues(clues));
+        const merged = permutation.reduce(
+          (previous, clue) => canonicalizeClues([...previous, clue]),
+          [],
+        );
+        expect(merged).toEqual(canonicalizeClues(clues));
       }),
       { ...PROPERTY_OPTIONS, numRuns: 30 },
     );

@@ -74,7 +74,7 @@ function getClueKey({ source, kind, serviceType, value }: Clue): string {
 }
 
 /** Deduplicates, sorts and caps `clues`. The result does not depend on their order. */
-export function mergeClues(clues: Clue[]): Clue[] {
+export function canonicalizeClues(clues: Clue[]): Clue[] {
   const sortedClues = sortBy(uniqBy(clues, getClueKey), [getClueKey]);
   const groups = groupBy(sortedClues, ({ source, kind }) => `${source} ${kind}`);
   return Object.values(groups).flatMap((group) => group.slice(0, MAX_CLUES_PER_KIND));

@@ -14,7 +14,7 @@ export interface AppStoreApi {
   responseVerifier: SignedDataVerifier;
 }
 
-function formatTimestamp(timestampMs: number | undefined): string | null {
+function formatIsoTimestamp(timestampMs: number | undefined): string | null {
   return timestampMs === undefined ? null : new Date(timestampMs).toISOString();
 }
 
@@ -41,7 +41,7 @@ export async function querySubscription(
   invariant(signedTransactionInfo, 'The response has no transaction for originalTransactionId');
   const transaction = await responseVerifier.verifyAndDecodeTransaction(signedTransactionInfo);
   const plan = getPlan(transaction.productId);
-  const expiresAt = formatTimestamp(transaction.revocationDate ?? transaction.expiresDate);
+  const expiresAt = formatIsoTimestamp(transaction.revocationDate ?? transaction.expiresDate);
 
   switch (status) {
     case Status.ACTIVE:
@@ -49,7 +49,11 @@ export async function querySubscription(
     case Status.BILLING_GRACE_PERIOD: {
       invariant(signedRenewalInfo, 'The response has no signedRenewalInfo');
       const renewal = await responseVerifier.verifyAndDecodeRenewalInfo(signedRenewalInfo);
-      return { plan, status: 'active', expiresAt: formatTimestamp(renewal.gracePeriodExpiresDate) };
+      return {
+        plan,
+        status: 'active',
+        expiresAt: formatIsoTimestamp(renewal.gracePeriodExpiresDate),
+      };
     }
     case Status.EXPIRED:
     case Status.BILLING_RETRY:

@@ -18,7 +18,7 @@ export class Quota {
   }
 
   /** Throws `rateLimited` and reserves nothing when `amount` exceeds the remaining quota. */
-  async reserve(key: string, amount: number): Promise<ReleaseReservation> {
+  async reserveAmount(key: string, amount: number): Promise<ReleaseReservation> {
     const { consumedPoints, msBeforeNext } = await this.limiter.penalty(key, amount);
     const windowEndTime = Date.now() + msBeforeNext;
     const releaseReservation: ReleaseReservation = async (unusedAmount) => {

@@ -97,7 +97,10 @@ it('releases the bytes of a pipelined download whose connection closes first', a
 
   socket.destroy();
 
-  await waitUntil(async () => (await downloadBytes(url, MAX_DOWNLOAD_BYTES)) === 200);
+  await assert.doesNotReject(
+    waitUntil(async () => (await downloadBytes(url, MAX_DOWNLOAD_BYTES)) === 200),
+    'a download of MAX_DOWNLOAD_BYTES never returned status 200',
+  );
 });
 
 it('counts no bytes for a HEAD request', async (context) => {

@@ -17,9 +17,12 @@ export class TransferLimiter {
   }
 
   async reserveBytes(request: Request, byteCount: number): Promise<ReleaseReservation> {
-    const releaseClientBytes = await this.clientQuota.reserve(getClientKey(request), byteCount);
+    const releaseClientBytes = await this.clientQuota.reserveAmount(
+      getClientKey(request),
+      byteCount,
+    );
     try {
-      const releaseServerBytes = await this.serverQuota.reserve(SERVER_KEY, byteCount);
+      const releaseServerBytes = await this.serverQuota.reserveAmount(SERVER_KEY, byteCount);
       return async (unusedBytes) => {
         await Promise.all([releaseClientBytes(unusedBytes), releaseServerBytes(unusedBytes)]);
       };

@@ -6,7 +6,7 @@ import { Quota } from './Quota';
 export function limitRequests(requestsPerHour: number): RequestHandler {
   const quota = new Quota(requestsPerHour, 'requests', 'hour');
   return async (request, _response, next) => {
-    await quota.reserve(getClientKey(request), 1);
+    await quota.reserveAmount(getClientKey(request), 1);
     next();
   };
 }

@@ -4,9 +4,14 @@ import type { AddressInfo } from 'node:net';
 
 const servers: Server[] = [];
 
-afterEach(() => {
-  for (const server of servers.splice(0)) server.close().closeAllConnections();
-});
+export async function stopServers(): Promise<void> {
+  for (const server of servers.splice(0)) {
+    server.close().closeAllConnections();
+    await once(server, 'close');
+  }
+}
+
+afterEach(stopServers);
 
 /** Serves `listener` on loopback until the test ends, and returns the URL. */
 export async function serveResponses(listener: RequestListener): Promise<string> {

@@ -9,7 +9,7 @@ import { useDeleteToolResult } from '@/hooks/useDeleteToolResult';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatTime } from '@/i18n/dateText';
 import { joinDetails } from '@/i18n/joinDetails';
-import { formatConnection, summarizeToolResult } from '@/i18n/toolText';
+import { formatConnection, describeToolResult } from '@/i18n/toolText';
 import type { ToolResult } from '@/types/toolResult';
 
 export function ToolHistoryRow({ result }: { result: ToolResult }) {
@@ -39,7 +39,7 @@ export function ToolHistoryRow({ result }: { result: ToolResult }) {
         icon={icon}
         iconTone="info"
         title={title}
-        details={[summarizeToolResult(result), formatConnection(result)]}
+        details={[describeToolResult(result), formatConnection(result)]}
         action={{
           icon: 'dots-vertical',
           label: t('history.result.actions', { time }),

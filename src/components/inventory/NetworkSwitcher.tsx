@@ -7,7 +7,7 @@ import { Icon } from '@/components/shared/Icon';
 import { OptionSheet, type SheetOption } from '@/components/shared/OptionSheet';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { formatNetworkName, summarizeNetwork } from '@/i18n/networkText';
+import { formatNetworkName, describeNetworkOption } from '@/i18n/networkText';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/spacing';
 import type { NetworkSummary } from '@/types/scanViews';
 
@@ -27,7 +27,7 @@ export function NetworkSwitcher({ networks, selectedNetwork, onSelect }: Network
     key: network.id,
     icon: 'wifi',
     title: formatNetworkName(network),
-    details: [summarizeNetwork(network)],
+    details: [describeNetworkOption(network)],
     isChecked: network.id === selectedNetwork.id,
     onPress: () => onSelect(network.id),
   }));

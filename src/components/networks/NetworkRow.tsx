@@ -7,7 +7,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNetworkActions } from '@/hooks/useNetworkActions';
 import { formatDay } from '@/i18n/dateText';
 import { joinDetails } from '@/i18n/joinDetails';
-import { describeNetwork, formatNetworkName, summarizeNetwork } from '@/i18n/networkText';
+import { describeNetwork, formatNetworkName, describeNetworkOption } from '@/i18n/networkText';
 import type { NetworkSummary } from '@/types/scanViews';
 
 interface NetworkRowProps {
@@ -49,7 +49,7 @@ export function NetworkRow({ network, otherNetworks, isConnected, now }: Network
     key: other.id,
     icon: 'wifi',
     title: formatNetworkName(other),
-    details: [summarizeNetwork(other)],
+    details: [describeNetworkOption(other)],
     onPress: () => confirmMerge(other),
   }));
   const activity = joinDetails(

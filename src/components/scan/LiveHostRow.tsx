@@ -5,6 +5,7 @@ import { DEVICE_TYPE_ICONS } from '@/components/device/deviceIcons';
 import { Row } from '@/components/shared/Row';
 import { identifyDevice } from '@/domain/identification/identifyDevice';
 import { selectName } from '@/domain/inventory/names';
+import { listPortsInState } from '@/domain/network/listPortsInState';
 import { formatDeviceName } from '@/i18n/deviceText';
 import type { DiscoveredHost } from '@/types/probe';
 
@@ -23,7 +24,7 @@ export const LiveHostRow = memo(function LiveHostRow({
   const { t } = useTranslation();
   const { clues } = host;
   const isThisPhone = host.responseMethod === 'self';
-  const openPorts = host.ports.filter(({ state }) => state === 'open').map(({ port }) => port);
+  const openPorts = listPortsInState(host.ports, 'open');
   const { deviceType, model } = identifyDevice({ clues, openPorts, isGateway, isThisPhone });
   const lastKnownName = selectName(clues)?.name ?? null;
   const isPending = !areCluesComplete && !lastKnownName && !model && deviceType === 'unknown';

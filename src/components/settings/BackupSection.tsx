@@ -13,19 +13,19 @@ import { OperationRow } from './OperationRow';
 
 export function BackupSection({ databaseBytes }: { databaseBytes: number }) {
   const { t } = useTranslation();
-  const { startBackup, startRestore, problem, isSharing, isValidating, isRestoring } = useBackup();
+  const { startBackup, startRestore, failure, isSharing, isValidating, isRestoring } = useBackup();
   const quota = formatSize(ANDROID_BACKUP_QUOTA_BYTES);
   const hasQuota = Platform.OS === 'android';
   const isOverQuota = hasQuota && databaseBytes > ANDROID_BACKUP_QUOTA_BYTES;
 
   return (
     <Section title={t('storage.backup.section')}>
-      {problem && (
+      {failure && (
         <Notice
           tone="error"
           icon="file-alert-outline"
-          title={t(`storage.problems.${problem}.title`)}
-          message={t(`storage.problems.${problem}.message`, {
+          title={t(`storage.failures.${failure}.title`)}
+          message={t(`storage.failures.${failure}.message`, {
             limit: formatSize(MAX_BACKUP_BYTES),
           })}
         />

@@ -60,7 +60,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
         contentStyle={isMultiline && styles.multilineContent}
         style={[{ backgroundColor: colors.surface }, isMultiline && styles.multiline]}
       />
-      <View style={styles.helper}>
+      <View style={styles.supportingText}>
         <AppText variant="caption" color={helperColor} aria-live="polite" style={styles.hint}>
           {invalid ? t('common.tooLong', { maxLength }) : hint}
         </AppText>
@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   outline: { borderRadius: radius.control },
   multiline: { minHeight: 112, maxHeight: 180 },
   multilineContent: { paddingTop: spacing.md, paddingBottom: spacing.md },
-  helper: { flexDirection: 'row', gap: spacing.md },
+  supportingText: { flexDirection: 'row', gap: spacing.md },
   hint: { flex: 1 },
 });

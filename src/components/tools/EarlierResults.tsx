@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/shared/RowGroup';
 import { Section } from '@/components/shared/Section';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { describeOrigin, summarizeToolResult } from '@/i18n/toolText';
+import { describeOrigin, describeToolResult } from '@/i18n/toolText';
 import { useListRecentToolResultsQuery } from '@/store/api/toolsApi';
 import type { TestKind } from '@/types/toolViews';
 
@@ -22,7 +22,7 @@ export function EarlierResults({ kind, excludedId }: { kind: TestKind; excludedI
         {results.map((result) => (
           <Row
             key={result.id}
-            title={summarizeToolResult(result)}
+            title={describeToolResult(result)}
             details={[describeOrigin(result, now)]}
             onPress={() => navigation.navigate('ToolResult', { resultId: result.id })}
           />

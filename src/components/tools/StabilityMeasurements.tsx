@@ -6,7 +6,7 @@ import type { LineSeries } from '@/components/charts/LineSeriesPath';
 import { AppText } from '@/components/shared/AppText';
 import { STABILITY_PING_COUNT } from '@/config/tools';
 import { formatQuantity } from '@/i18n/quantityText';
-import { summarizePingSeries } from '@/i18n/toolText';
+import { describePingSeries } from '@/i18n/toolText';
 import { spacing } from '@/theme/spacing';
 import type { StabilityPayload } from '@/types/toolResult';
 
@@ -71,7 +71,7 @@ export function StabilityMeasurements({ stability }: { stability: StabilityPaylo
 
   function describeSeries(series: Target['series']): string {
     if (typeof series === 'string') return t(`tools.stability.unmeasured.${series}.title`);
-    return series ? summarizePingSeries(series) : t('tools.notMeasured');
+    return series ? describePingSeries(series) : t('tools.notMeasured');
   }
 
   return (

@@ -9,7 +9,7 @@ import { useFocusedPolling } from '@/hooks/useFocusedPolling';
 import { formatDay } from '@/i18n/dateText';
 import { joinDetails } from '@/i18n/joinDetails';
 import { formatNetworkName } from '@/i18n/networkText';
-import { summarizeToolResult, summarizeWifiDetails } from '@/i18n/toolText';
+import { describeToolResult, describeWifiDetails } from '@/i18n/toolText';
 import { useGetWifiDetailsQuery, useListRecentToolResultsQuery } from '@/store/api/toolsApi';
 
 import { TOOL_ICONS } from './toolIcons';
@@ -24,7 +24,7 @@ export function ToolRows({ isOffline }: { isOffline: boolean }) {
     useFocusedPolling(WIFI_DETAILS_POLL_INTERVAL_MS),
   );
   const stabilitySummary = result
-    ? joinDetails(summarizeToolResult(result), formatDay(result.at, now, 'inline'))
+    ? joinDetails(describeToolResult(result), formatDay(result.at, now, 'inline'))
     : t('tools.stability.hint');
 
   return (
@@ -42,7 +42,7 @@ export function ToolRows({ isOffline }: { isOffline: boolean }) {
         title={t('tools.names.wifiInfo')}
         details={[
           wifi === null && t('tools.wifi.disconnected.title'),
-          wifi && (summarizeWifiDetails(wifi) || formatNetworkName(wifi)),
+          wifi && (describeWifiDetails(wifi) || formatNetworkName(wifi)),
         ]}
         onPress={() => navigation.navigate('WifiDetails')}
       />

@@ -5,11 +5,11 @@ import { WEIGHT } from './rules/rule';
 
 export type TypeEstimate = Pick<Estimate, 'deviceType' | 'confidence'>;
 
-/** The lead over the second-ranked type that each confidence needs. */
-const CONFIDENCE_THRESHOLDS: { confidence: Confidence; minimumLead: number }[] = [
-  { confidence: 'high', minimumLead: 2 * WEIGHT.strong },
-  { confidence: 'medium', minimumLead: WEIGHT.strong - WEIGHT.supporting },
-  { confidence: 'low', minimumLead: WEIGHT.weak },
+/** The score margin over the second-ranked type that each confidence needs. */
+const CONFIDENCE_THRESHOLDS: { confidence: Confidence; minimumMargin: number }[] = [
+  { confidence: 'high', minimumMargin: 2 * WEIGHT.strong },
+  { confidence: 'medium', minimumMargin: WEIGHT.strong - WEIGHT.supporting },
+  { confidence: 'low', minimumMargin: WEIGHT.weak },
 ];
 
 /** A field counts once for a type: one name over three protocols is one piece of evidence. */
@@ -30,8 +30,8 @@ export function estimateType(matches: RuleMatch[]): TypeEstimate {
   const [first, second] = [...scoreTypes(matches)]
     .map(([deviceType, score]) => ({ deviceType, score }))
     .sort((left, right) => right.score - left.score);
-  const lead = (first?.score ?? 0) - (second?.score ?? 0);
-  const threshold = CONFIDENCE_THRESHOLDS.find(({ minimumLead }) => lead >= minimumLead);
+  const scoreMargin = (first?.score ?? 0) - (second?.score ?? 0);
+  const threshold = CONFIDENCE_THRESHOLDS.find(({ minimumMargin }) => scoreMargin >= minimumMargin);
 
   if (!first || !threshold) return { deviceType: 'unknown', confidence: 'none' };
   return { deviceType: first.deviceType, confidence: threshold.confidence };

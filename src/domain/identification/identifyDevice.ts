@@ -6,7 +6,7 @@ import type {
   IdentificationInput,
 } from '@/types/identification';
 
-import { describeProduct } from './describeProduct';
+import { identifyProduct } from './identifyProduct';
 import { estimateType, type TypeEstimate } from './estimateType';
 import { matchRules, type RuleMatch } from './matchRules';
 import { selectClues } from './selectClues';
@@ -39,7 +39,7 @@ export function identifyDevice(input: IdentificationInput): Identification {
   const { deviceType, confidence } = role ?? estimateType(matches);
 
   const supportingMatches = matches.filter((match) => match.deviceType === deviceType);
-  const { maker, model } = describeProduct(clues, supportingMatches);
+  const { maker, model } = identifyProduct(clues, supportingMatches);
   const ruleEvidence = listDistinctEvidence(supportingMatches);
   const evidence = role ? [role.evidence, ...ruleEvidence] : ruleEvidence;
   return { deviceType, confidence, maker, model, evidence };

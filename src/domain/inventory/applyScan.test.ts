@@ -102,15 +102,15 @@ describe('applyScan', () => {
 
 describe('applyScan properties', () => {
   // Few distinct values make ties, conflicts and shared values frequent.
-  const buildOptional = (...values) =>
+  const buildOptionalArbitrary = (...values) =>
     fc.option(fc.constantFrom(...values), { nil: undefined, freq: 2 });
   const hostArbitrary = fc.record({
     ip: fc.integer({ min: 1, max: 6 }).map((octet) => `192.0.2.${octet}`),
-    hostname: buildOptional('iPhone', 'nas', 'nas-2', 'den', 'attic'),
-    reverseDnsName: buildOptional('iPhone', 'nas', 'den'),
-    macAddress: buildOptional(GLOBAL_MAC, OTHER_GLOBAL_MAC, PRIVATE_MAC),
-    stableId: buildOptional('udn-1', 'udn-2', 'udn-3', 'udn-4'),
-    model: buildOptional('DS220', 'DS920'),
+    hostname: buildOptionalArbitrary('iPhone', 'nas', 'nas-2', 'den', 'attic'),
+    reverseDnsName: buildOptionalArbitrary('iPhone', 'nas', 'den'),
+    macAddress: buildOptionalArbitrary(GLOBAL_MAC, OTHER_GLOBAL_MAC, PRIVATE_MAC),
+    stableId: buildOptionalArbitrary('udn-1', 'udn-2', 'udn-3', 'udn-4'),
+    model: buildOptionalArbitrary('DS220', 'DS920'),
   });
   const scanArbitrary = fc.uniqueArray(hostArbitrary, { selector: ({ ip }) => ip, maxLength: 4 });
 

@@ -35,7 +35,7 @@ interface ApplyScanResult {
   observations: Omit<Observation, 'scanId'>[];
 }
 
-function updateDevice(match: DeviceMatch, state: ObservedState): Device {
+function applyMatch(match: DeviceMatch, state: ObservedState): Device {
   const { device, isConfirmed } = match;
   if (isConfirmed) {
     return {
@@ -68,7 +68,7 @@ export function applyScan(input: ApplyScanInput): ApplyScanResult {
     const match = matches.get(host.ip);
     const { state, observation } = observeHost(host, match, context);
     const device = match
-      ? updateDevice(match, state)
+      ? applyMatch(match, state)
       : createDevice({
           ...state,
           id: createId(),

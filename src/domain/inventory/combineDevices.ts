@@ -4,7 +4,7 @@ import type { Device, DeviceClue } from '@/types/device';
 import type { PortProbeResult } from '@/types/probe';
 
 import { getClueKey } from './clues';
-import { describeDevice } from './describeDevice';
+import { deriveDeviceFields } from './deriveDeviceFields';
 
 function combineClues(records: Device[]): DeviceClue[] {
   const clues = orderBy(
@@ -57,7 +57,7 @@ export function combineDevices(primary: Device, mergedRecords: Device[]): Device
   return {
     ...primary,
     ...observed,
-    ...describeDevice(observed),
+    ...deriveDeviceFields(observed),
     customName: records.find((record) => record.customName !== null)?.customName ?? null,
     customType: records.find((record) => record.customType !== null)?.customType ?? null,
     note: records.find((record) => record.note !== '')?.note ?? '',

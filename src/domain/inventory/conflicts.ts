@@ -29,15 +29,18 @@ function hasSourceConflict(left: SourcedValue[], right: SourcedValue[]): boolean
 }
 
 function hasMacConflict(host: Evidence, device: Evidence): boolean {
-  const listGlobalAddresses = (side: Evidence) =>
-    listValues(side.macAddresses).filter((macAddress) => !isPrivateMacAddress(macAddress));
+  const listGlobalAddresses = (evidence: Evidence) =>
+    listValues(evidence.macAddresses).filter((macAddress) => !isPrivateMacAddress(macAddress));
   return areDisjoint(listGlobalAddresses(host), listGlobalAddresses(device));
 }
 
 function hasHostnameConflict(host: Evidence, device: Evidence): boolean {
   const field = selectHostnameField(host, device);
-  const listBaseNames = (side: Evidence) =>
-    side[field].map(({ sourceKey, value }) => ({ sourceKey, value: removeNumericSuffix(value) }));
+  const listBaseNames = (evidence: Evidence) =>
+    evidence[field].map(({ sourceKey, value }) => ({
+      sourceKey,
+      value: removeNumericSuffix(value),
+    }));
   return hasSourceConflict(listBaseNames(host), listBaseNames(device));
 }
 
@@ -54,14 +57,19 @@ export function hasConflict(host: Evidence, device: Evidence): boolean {
   );
 }
 
-function listSelfReportedValues(side: Evidence): string[] {
-  const names = listNonGenericValues([...side.friendlyNames, ...side.selfReportedHostnames]);
-  return [...listIdentifierValues(side), ...names.map(removeNumericSuffix)];
+function listSelfReportedValues(evidence: Evidence): string[] {
+  const names = listNonGenericValues([
+    ...evidence.friendlyNames,
+    ...evidence.selfReportedHostnames,
+  ]);
+  return [...listIdentifierValues(evidence), ...names.map(removeNumericSuffix)];
 }
 
-function listDistinctiveValues(side: Evidence): string[] {
-  const reverseDnsNames = listNonGenericValues(side.reverseDnsHostnames).map(removeNumericSuffix);
-  return [...listSelfReportedValues(side), ...reverseDnsNames];
+function listDistinctiveValues(evidence: Evidence): string[] {
+  const reverseDnsNames = listNonGenericValues(evidence.reverseDnsHostnames).map(
+    removeNumericSuffix,
+  );
+  return [...listSelfReportedValues(evidence), ...reverseDnsNames];
 }
 
 /** True if both sides have an identifier or non-generic name, and share neither one nor a model. */
@@ -70,7 +78,9 @@ export function hasDistinctIdentity(host: Evidence, device: Evidence): boolean {
   if (host.models.some(({ value }) => deviceModels.includes(value))) return false;
 
   // The host's reverse DNS name can be the device's stale one, so self-reported values overrule it.
-  const isSelfReported = [host, device].every((side) => listSelfReportedValues(side).length > 0);
+  const isSelfReported = [host, device].every(
+    (evidence) => listSelfReportedValues(evidence).length > 0,
+  );
   const hostValues = isSelfReported ? listSelfReportedValues(host) : listDistinctiveValues(host);
   return areDisjoint(hostValues, listDistinctiveValues(device));
 }
@@ -93,9 +103,9 @@ export function hasChangedIdentity(host: Evidence, device: Evidence): boolean {
 
 /** True if `host` reports an identifier, model or name that `device` does not have. */
 export function hasNewEvidence(host: Evidence, device: Evidence): boolean {
-  const listAllValues = (side: Evidence) => [
-    ...listIdentifierValues(side),
-    ...listValues([...side.models, ...side.friendlyNames, ...listHostnames(side)]),
+  const listAllValues = (evidence: Evidence) => [
+    ...listIdentifierValues(evidence),
+    ...listValues([...evidence.models, ...evidence.friendlyNames, ...listHostnames(evidence)]),
   ];
   return !isSubset(listAllValues(device), listAllValues(host));
 }

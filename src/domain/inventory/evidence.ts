@@ -81,6 +81,8 @@ export function selectHostnameField(
   left: Evidence,
   right: Evidence,
 ): 'selfReportedHostnames' | 'reverseDnsHostnames' {
-  const isSelfReported = [left, right].some((side) => side.selfReportedHostnames.length > 0);
+  const isSelfReported = [left, right].some(
+    (evidence) => evidence.selfReportedHostnames.length > 0,
+  );
   return isSelfReported ? 'selfReportedHostnames' : 'reverseDnsHostnames';
 }

@@ -146,7 +146,7 @@ describe('a reverse DNS name', () => {
     expect(device).toMatchObject({ id, matchMethod: 'ip', ...UNCONFIRMED });
   });
 
-  it('is overruled by the hostname that a newcomer reports', () => {
+  it('is overruled by the hostname that a new host reports', () => {
     const { inventory } = setUpTrustedDevice({ hostname: 'study-laptop', reverseDnsName });
 
     const [device] = inventory.recordScan({

@@ -51,7 +51,7 @@ describe('identifiers', () => {
     expect(device).toMatchObject({ id, macAddress: OTHER_PRIVATE_MAC, unconfirmedSince: null });
   });
 
-  it('keeps a device when one identifier changes and another survives', () => {
+  it('keeps a device when one identifier changes and another stays equal', () => {
     const clues = [buildCastClue('stableId', 'cast-1')];
     const { inventory, id } = setUpTrustedDevice({ stableId: 'udn-1', clues });
 

@@ -19,7 +19,7 @@ function buildCandidate(hosts, wifi = {}, id = 'home') {
   return inventory;
 }
 
-function matchNetworkId(wifi, hosts, ...candidates) {
+function getMatchedNetworkId(wifi, hosts, ...candidates) {
   return matchNetwork({ wifi: buildWifiInfo(wifi), hosts: hosts.map(buildHost), candidates })?.id;
 }
 
@@ -27,18 +27,18 @@ describe('matchNetwork', () => {
   it.each([{ prefixLength: 25 }, { gatewayIp: '192.0.2.254' }])(
     'has no candidate for %j',
     (wifi) => {
-      expect(matchNetworkId(wifi, [], buildCandidate([]))).toBeUndefined();
+      expect(getMatchedNetworkId(wifi, [], buildCandidate([]))).toBeUndefined();
     },
   );
 
   it('accepts a withheld gateway address', () => {
-    expect(matchNetworkId({ gatewayIp: null }, [], buildCandidate([]))).toBe('home');
+    expect(getMatchedNetworkId({ gatewayIp: null }, [], buildCandidate([]))).toBe('home');
   });
 
   it('matches a known BSSID although every device differs', () => {
     const home = buildCandidate(buildHosts('nas', 'den'));
 
-    expect(matchNetworkId({}, buildHosts('till', 'desk'), home)).toBe('home');
+    expect(getMatchedNetworkId({}, buildHosts('till', 'desk'), home)).toBe('home');
   });
 
   it.each([{ macAddress: GLOBAL_MAC }, { stableId: 'udn-1' }])(
@@ -47,7 +47,7 @@ describe('matchNetwork', () => {
       const router = { ...ROUTER, ...identifier };
       const home = buildCandidate([router, ...buildHosts('nas', 'den')]);
 
-      expect(matchNetworkId(OTHER_WIFI, [router, ...buildHosts('till', 'desk')], home)).toBe(
+      expect(getMatchedNetworkId(OTHER_WIFI, [router, ...buildHosts('till', 'desk')], home)).toBe(
         'home',
       );
     },
@@ -60,21 +60,21 @@ describe('matchNetwork', () => {
     it('separates an access point with another SSID on another unit', () => {
       const home = buildCandidate([router, ...buildHosts('nas')]);
 
-      expect(matchNetworkId(CAFE_WIFI, [router], home)).toBeUndefined();
+      expect(getMatchedNetworkId(CAFE_WIFI, [router], home)).toBeUndefined();
     });
 
     it('matches an extender with its own SSID when another known device responds', () => {
       const home = buildCandidate([router, ...buildHosts('nas', 'den', 'loft', 'shed')]);
       const hosts = [router, ...buildHosts('nas', 'till', 'desk', 'bar')];
 
-      expect(matchNetworkId(CAFE_WIFI, hosts, home)).toBe('home');
+      expect(getMatchedNetworkId(CAFE_WIFI, hosts, home)).toBe('home');
     });
 
     it('separates three unknown devices from three known ones without an SSID', () => {
       const home = buildCandidate([router, ...buildHosts('nas', 'den', 'loft')]);
       const hosts = [router, ...buildHosts('till', 'desk', 'bar')];
 
-      expect(matchNetworkId(WITHHELD, hosts, home)).toBeUndefined();
+      expect(getMatchedNetworkId(WITHHELD, hosts, home)).toBeUndefined();
     });
   });
 
@@ -83,7 +83,7 @@ describe('matchNetwork', () => {
     (wifi) => {
       const hosts = buildHosts('nas', 'den');
 
-      expect(matchNetworkId(wifi, hosts, buildCandidate(hosts))).toBe('home');
+      expect(getMatchedNetworkId(wifi, hosts, buildCandidate(hosts))).toBe('home');
     },
   );
 
@@ -91,23 +91,23 @@ describe('matchNetwork', () => {
     const hosts = buildHosts('nas', 'den');
     const home = buildCandidate([{ ...ROUTER, stableId: 'udn-1' }, ...hosts]);
 
-    expect(matchNetworkId(OTHER_WIFI, [{ ...ROUTER, stableId: 'udn-2' }, ...hosts], home)).toBe(
-      'home',
-    );
+    expect(
+      getMatchedNetworkId(OTHER_WIFI, [{ ...ROUTER, stableId: 'udn-2' }, ...hosts], home),
+    ).toBe('home');
   });
 
   it('matches by reverse DNS names when mDNS is silent', () => {
     const hosts = buildHosts('nas', 'den');
     const silentHosts = hosts.map(({ ip, hostname }) => ({ ip, reverseDnsName: hostname }));
 
-    expect(matchNetworkId(OTHER_WIFI, silentHosts, buildCandidate(hosts))).toBe('home');
+    expect(getMatchedNetworkId(OTHER_WIFI, silentHosts, buildCandidate(hosts))).toBe('home');
   });
 
   it('separates home and office with one router hostname, one laptop and this phone in common', () => {
     const common = [ROUTER, { ip: IP_A, responseMethod: 'self', hostname: 'work-phone' }];
     const home = buildCandidate([...common, ...buildHosts('study-laptop', 'nas')], WITHHELD);
 
-    const networkId = matchNetworkId(
+    const networkId = getMatchedNetworkId(
       WITHHELD,
       [...common, ...buildHosts('study-laptop', 'till')],
       home,
@@ -120,13 +120,13 @@ describe('matchNetwork', () => {
     const home = buildCandidate(buildHosts('laptop', 'tablet', 'nas', 'den', 'attic'));
     const hosts = buildHosts('laptop', 'tablet', 'till', 'desk', 'lobby');
 
-    expect(matchNetworkId({ bssid: OTHER_WIFI.bssid }, hosts, home)).toBeUndefined();
+    expect(getMatchedNetworkId({ bssid: OTHER_WIFI.bssid }, hosts, home)).toBeUndefined();
   });
 
   it('separates different SSIDs when the only common hostnames are generic', () => {
     const hosts = buildHosts('iPhone', 'Android');
 
-    expect(matchNetworkId(OTHER_WIFI, hosts, buildCandidate(hosts))).toBeUndefined();
+    expect(getMatchedNetworkId(OTHER_WIFI, hosts, buildCandidate(hosts))).toBeUndefined();
   });
 
   it.each([
@@ -139,7 +139,7 @@ describe('matchNetwork', () => {
       recent.advanceTime(DAY_MS);
       recent.recordScan();
 
-      expect(matchNetworkId(wifi, [ROUTER], buildCandidate([]), recent)).toBe(expected);
+      expect(getMatchedNetworkId(wifi, [ROUTER], buildCandidate([]), recent)).toBe(expected);
     },
   );
 });

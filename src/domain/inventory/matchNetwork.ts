@@ -66,7 +66,7 @@ function buildEvidenceSet(clueLists: Clue[][], sharedValues: ReadonlySet<string>
     .filter((values) => values.length > 0);
 }
 
-function countDevicesIn(evidenceSet: string[][], otherSet: string[][]): number {
+function countCommonDevices(evidenceSet: string[][], otherSet: string[][]): number {
   const otherValues = new Set(otherSet.flat());
   return evidenceSet.filter((values) => values.some((value) => otherValues.has(value))).length;
 }
@@ -94,8 +94,8 @@ function compareCandidate({ network, devices }: NetworkCandidate, input: MatchNe
   const hostSet = buildHostSet(hosts);
   const deviceSet = buildDeviceSet(devices);
   const commonCount = Math.min(
-    countDevicesIn(hostSet, deviceSet),
-    countDevicesIn(deviceSet, hostSet),
+    countCommonDevices(hostSet, deviceSet),
+    countCommonDevices(deviceSet, hostSet),
   );
   const smallerSetSize = Math.min(hostSet.length, deviceSet.length);
   const isGatewayContradicted =

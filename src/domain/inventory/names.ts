@@ -38,7 +38,7 @@ function getSourceRank(clue: Clue): number {
 
 /** Returns null if `clues` have no name, or only hex names and a model to display instead. */
 export function selectName(clues: NameClue[]): SelectedName | null {
-  const [best] = sortBy(clues.filter(isNameClue).filter(isValidClue), [
+  const [preferredClue] = sortBy(clues.filter(isNameClue).filter(isValidClue), [
     (clue) => Number(isHexName(clue.value)),
     getSourceRank,
     // A source's additional name must not displace the one that is already displayed.
@@ -46,9 +46,9 @@ export function selectName(clues: NameClue[]): SelectedName | null {
     getSourceKey,
     'value',
   ]);
-  if (!best) return null;
-  if (isHexName(best.value) && clues.some((clue) => clue.kind === 'model')) return null;
-  return { name: best.value, sourceKey: getSourceKey(best) };
+  if (!preferredClue) return null;
+  if (isHexName(preferredClue.value) && clues.some((clue) => clue.kind === 'model')) return null;
+  return { name: preferredClue.value, sourceKey: getSourceKey(preferredClue) };
 }
 
 /**

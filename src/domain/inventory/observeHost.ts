@@ -6,7 +6,7 @@ import type { Observation } from '@/types/scan';
 
 import type { DeviceMatch } from './assignMatches';
 import { isIdentifierClue, isValidClue, mergeClues } from './clues';
-import { describeDevice } from './describeDevice';
+import { deriveDeviceFields } from './deriveDeviceFields';
 import { mergePorts } from './mergePorts';
 import { type SelectedName, selectName, selectStoredName } from './names';
 
@@ -81,7 +81,7 @@ export function observeHost(
   const isGateway = ip === gatewayIp;
   return {
     state: {
-      ...describeDevice({ clues, ports, isGateway, isThisPhone: responseMethod === 'self' }),
+      ...deriveDeviceFields({ clues, ports, isGateway, isThisPhone: responseMethod === 'self' }),
       lastSeen: observedAt,
       lastKnownName: displayed?.name ?? null,
       nameIsHistorical:

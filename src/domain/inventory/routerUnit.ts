@@ -1,10 +1,13 @@
-import { isPrivateMacAddress, parseMacAddress } from '@/domain/network/macAddress';
+import {
+  getInnerOctetDigits,
+  isPrivateMacAddress,
+  parseMacAddress,
+} from '@/domain/network/macAddress';
 import type { Network } from '@/types/network';
 
-/** The MAC addresses of one unit differ only in their first and last octets. */
 export function containsUnitAddress(value: string, { knownBssids }: Network): boolean {
   const digits = value.replace(/[:-]/g, '');
-  return knownBssids.some((bssid) => digits.includes(bssid.split(':').slice(1, -1).join('')));
+  return knownBssids.some((bssid) => digits.includes(getInnerOctetDigits(bssid)));
 }
 
 /**

@@ -3,7 +3,7 @@ import type { PortProbeResult } from '@/types/probe';
 
 import { isNameClue, listCurrentClues } from './clues';
 import { createDevice } from './createDevice';
-import { describeDevice } from './describeDevice';
+import { deriveDeviceFields } from './deriveDeviceFields';
 import { mergePorts } from './mergePorts';
 import { selectName } from './names';
 
@@ -24,7 +24,7 @@ function createSplitDevice(device: Device, id: string, firstSeen: number): Devic
   );
   const created = createDevice({
     ...device,
-    ...describeDevice({ ...device, clues }),
+    ...deriveDeviceFields({ ...device, clues }),
     id,
     firstSeen,
     lastKnownName,

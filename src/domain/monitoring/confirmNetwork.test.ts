@@ -17,7 +17,7 @@ function buildCandidate(hosts, networkId = 'home') {
   return inventory;
 }
 
-function confirmNetworkId(hosts, ...candidates) {
+function getConfirmedNetworkId(hosts, ...candidates) {
   return confirmNetwork(candidates, hosts.map(buildHost))?.id ?? null;
 }
 
@@ -32,7 +32,7 @@ describe('confirmNetwork', () => {
     ['the gateway and one device', [ROUTER, PRINTER]],
     ['two devices behind a silent gateway', [PRINTER, TV]],
   ])('confirms by %s', (_, hosts) => {
-    expect(confirmNetworkId(hosts, home)).toBe('home');
+    expect(getConfirmedNetworkId(hosts, home)).toBe('home');
   });
 
   it.each([
@@ -42,7 +42,7 @@ describe('confirmNetwork', () => {
     ['only the user’s laptop is recognized', [NAMED_ROUTER, LAPTOP]],
     ['other devices hold the known addresses', [ROUTER, { ip: PRINTER.ip, hostname: 'till' }]],
   ])('does not confirm when %s', (_, hosts) => {
-    expect(confirmNetworkId(hosts, home)).toBeNull();
+    expect(getConfirmedNetworkId(hosts, home)).toBeNull();
   });
 
   it.each([
@@ -52,7 +52,7 @@ describe('confirmNetwork', () => {
   ])('resolves a lone gateway with %j to %s', (identifier, expectedId) => {
     const router = { ...NAMED_ROUTER, ...identifier };
 
-    expect(confirmNetworkId([router], buildCandidate([router]))).toBe(expectedId);
+    expect(getConfirmedNetworkId([router], buildCandidate([router]))).toBe(expectedId);
   });
 
   it.each([
@@ -61,7 +61,7 @@ describe('confirmNetwork', () => {
   ])('does not confirm by %s hostnames', (_, hostnames) => {
     const hosts = [ROUTER, ...buildNamedHosts(hostnames)];
 
-    expect(confirmNetworkId(hosts, buildCandidate(hosts))).toBeNull();
+    expect(getConfirmedNetworkId(hosts, buildCandidate(hosts))).toBeNull();
   });
 
   it('counts merged records as one device', () => {
@@ -70,13 +70,13 @@ describe('confirmNetwork', () => {
     const [laptop, dock] = candidate.devices;
     candidate.updateDevice(dock.id, { mergedIntoDeviceId: laptop.id });
 
-    expect(confirmNetworkId(hosts, candidate)).toBeNull();
+    expect(getConfirmedNetworkId(hosts, candidate)).toBeNull();
   });
 
   it('selects the candidate whose devices respond', () => {
     const hosts = [ROUTER, ...buildNamedHosts(['reception'])];
 
-    expect(confirmNetworkId(hosts, home, buildCandidate(hosts, 'office'))).toBe('office');
+    expect(getConfirmedNetworkId(hosts, home, buildCandidate(hosts, 'office'))).toBe('office');
   });
 });
 

@@ -23,3 +23,8 @@ export function parseMacAddress(text: string): string | null {
 export function isPrivateMacAddress(macAddress: string): boolean {
   return hasFirstOctetBit(macAddress, LOCALLY_ADMINISTERED_BIT);
 }
+
+/** The MAC addresses and BSSIDs of one router differ only in their first and last octets. */
+export function getInnerOctetDigits(macAddress: string): string {
+  return macAddress.split(':').slice(1, -1).join('');
+}

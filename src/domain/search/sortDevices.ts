@@ -14,7 +14,7 @@ const PADDED_NUMBER_LENGTH = 10;
  * Ignores case and accents, and puts "Plug 2" before "Plug 10". `Intl.Collator` would do the same,
  * but Hermes calls into the platform for each comparison.
  */
-function getNameKey(entry: InventoryEntry): string {
+function getNameSortKey(entry: InventoryEntry): string {
   return deburr(formatDeviceName(entry).toLowerCase()).replace(/\d+/g, (digits) =>
     digits.padStart(PADDED_NUMBER_LENGTH, '0'),
   );
@@ -22,7 +22,7 @@ function getNameKey(entry: InventoryEntry): string {
 
 const SORT_KEYS: Record<DeviceSortOrder, (entry: InventoryEntry) => string | number> = {
   ip: (entry) => convertIpToNumber(entry.ip),
-  name: getNameKey,
+  name: getNameSortKey,
   lastSeen: (entry) => -entry.lastSeen,
 };
 

@@ -1,11 +1,8 @@
-import type { PortProbeResult, PortState } from '@/types/probe';
+import { listPortsInState } from '@/domain/network/listPortsInState';
+import type { PortProbeResult } from '@/types/probe';
 import type { CheckOutcome } from '@/types/security';
 
 import type { Verdict } from './verdict';
-
-export function listPortsInState(results: PortProbeResult[], state: PortState): number[] {
-  return results.filter((result) => result.state === state).map(({ port }) => port);
-}
 
 /** Gives `openOutcome` if any of `results` is open, and passes only if all are closed. */
 export function evaluatePorts(results: PortProbeResult[], openOutcome: CheckOutcome): Verdict {

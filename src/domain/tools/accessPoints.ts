@@ -1,14 +1,10 @@
 import { orderBy, sortBy, uniqBy } from 'es-toolkit';
 
+import { getInnerOctetDigits } from '@/domain/network/macAddress';
 import type { AccessPoint, ChannelSurvey, WifiBand } from '@/types/toolResult';
 import type { NearbyNetwork, WifiInfo } from '@/types/wifi';
 
 import { findChannel } from './channels';
-
-/** A router derives the BSSIDs of its bands and guest networks by varying the outer octets. */
-function getInnerOctets(bssid: string): string {
-  return bssid.split(':').slice(1, -1).join(':');
-}
 
 function classifyRelation(
   { ssid, bssid }: NearbyNetwork,
@@ -16,7 +12,9 @@ function classifyRelation(
 ): AccessPoint['relation'] {
   if (bssid === wifi?.bssid) return 'connected';
   if (ssid !== null && ssid === wifi?.ssid) return 'own';
-  return wifi?.bssid && getInnerOctets(wifi.bssid) === getInnerOctets(bssid) ? 'own' : 'other';
+  return wifi?.bssid && getInnerOctetDigits(wifi.bssid) === getInnerOctetDigits(bssid)
+    ? 'own'
+    : 'other';
 }
 
 /** Strongest first. */

@@ -17,8 +17,8 @@ const IRREGULAR_CHANNELS: { frequencyMhz: number; channel: WifiChannel }[] = [
 /** Returns null for a frequency that is no channel of the 2.4, 5 or 6 GHz band. */
 export function findChannel(frequencyMhz: number | null): WifiChannel | null {
   if (frequencyMhz === null) return null;
-  const irregular = IRREGULAR_CHANNELS.find((entry) => entry.frequencyMhz === frequencyMhz);
-  if (irregular) return irregular.channel;
+  const irregularEntry = IRREGULAR_CHANNELS.find((entry) => entry.frequencyMhz === frequencyMhz);
+  if (irregularEntry) return irregularEntry.channel;
 
   for (const band of WIFI_BANDS) {
     const { baseMhz, firstNumber, lastNumber } = BAND_PLANS[band];
@@ -31,8 +31,8 @@ export function findChannel(frequencyMhz: number | null): WifiChannel | null {
 }
 
 export function getFrequencyMhz({ band, number }: WifiChannel): number {
-  const irregular = IRREGULAR_CHANNELS.find(
+  const irregularEntry = IRREGULAR_CHANNELS.find(
     ({ channel }) => channel.band === band && channel.number === number,
   );
-  return irregular?.frequencyMhz ?? BAND_PLANS[band].baseMhz + number * CHANNEL_SPACING_MHZ;
+  return irregularEntry?.frequencyMhz ?? BAND_PLANS[band].baseMhz + number * CHANNEL_SPACING_MHZ;
 }

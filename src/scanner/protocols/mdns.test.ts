@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { mergeClues } from '@/scanner/clues';
+import { canonicalizeClues } from '@/scanner/clues';
 import {
   assertToleratesCorruption,
   formatClues,
@@ -21,7 +21,7 @@ function collectClues(payloads) {
     records.addRecords(decodeDnsResponse(payload)?.records ?? []);
     return records.listHostClues((ip) => ip === HOST_IP);
   });
-  return mergeClues(hostClues.flatMap(({ clues }) => clues));
+  return canonicalizeClues(hostClues.flatMap(({ clues }) => clues));
 }
 
 it('gives the same clues for records in one packet and in any sequence of packets', () => {
@@ -41,7 +41,7 @@ it('asks only for the record that a reply omitted', () => {
 
   records.addRecords(CAST_RECORDS.filter(({ type }) => type !== 'TXT'));
 
-  expect(records.listOpenQuestions()).toEqual([
+  expect(records.listUnansweredQuestions()).toEqual([
     { type: 'TXT', name: 'Chromecast-4f1c2d3e._googlecast._tcp.local' },
   ]);
 });

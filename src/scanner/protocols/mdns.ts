@@ -85,7 +85,7 @@ export class MdnsRecordSet {
   }
 
   /** Returns the questions for records that the received ones refer to and that are missing. */
-  listOpenQuestions(): DnsQuestion[] {
+  listUnansweredQuestions(): DnsQuestion[] {
     const pointerQuestions = this.listRecords('PTR').flatMap(({ target: name }): DnsQuestion[] => {
       if (SERVICE_TYPE_NAME.test(name)) return [{ type: 'PTR', name }];
       if (!SERVICE_INSTANCE_NAME.test(name)) return [];

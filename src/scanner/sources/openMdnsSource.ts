@@ -34,7 +34,7 @@ export async function openMdnsSource(context: ScanContext): Promise<EvidenceSour
     questionKeys: new Set<string>(),
   }));
 
-  function askQuestionOnce(ip: string, question: DnsQuestion): void {
+  function sendQuestionOnce(ip: string, question: DnsQuestion): void {
     const { records, questionKeys } = getHostState(ip);
     const key = `${question.type} ${question.name}`;
     if (questionKeys.has(key) || questionKeys.size >= MAX_QUESTIONS_PER_HOST) return;
@@ -53,7 +53,7 @@ export async function openMdnsSource(context: ScanContext): Promise<EvidenceSour
     for (const owner of records.listHostClues((address) => registry.isTarget(address))) {
       registry.recordClues(owner.ip, owner.clues);
     }
-    records.listOpenQuestions().forEach((question) => askQuestionOnce(ip, question));
+    records.listUnansweredQuestions().forEach((question) => sendQuestionOnce(ip, question));
   }
 
   const channel = await openSweepChannel(context, {
@@ -72,7 +72,7 @@ export async function openMdnsSource(context: ScanContext): Promise<EvidenceSour
     },
     async inspectHost(ip) {
       // Some embedded responders ignore reverse lookups, so every host is asked for its services.
-      askQuestionOnce(ip, SERVICE_ENUMERATION_QUESTION);
+      sendQuestionOnce(ip, SERVICE_ENUMERATION_QUESTION);
       const question = createReverseQuestion(ip);
       await channel.repeatUnlessAnswered(ip, encodeDnsQuery(question), () =>
         getHostState(ip).records.hasAnswer(question),

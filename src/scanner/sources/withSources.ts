@@ -1,4 +1,5 @@
 import type { ScanContext } from '@/scanner/scanContext';
+import { addAbortListener } from '@/utils/addAbortListener';
 
 import type { EvidenceSource } from './EvidenceSource';
 import { openMdnsSource } from './openMdnsSource';
@@ -48,15 +49,14 @@ export async function withSources<Result>(
   });
 
   const closeWaiter = () => waiter.close();
-  signal.addEventListener('abort', closeWaiter);
-  if (signal.aborted) closeWaiter();
+  const removeAbortListener = addAbortListener(signal, closeWaiter);
 
   try {
     const result = await operation(sources);
     await responderTasks.waitUntilIdle();
     return result;
   } finally {
-    signal.removeEventListener('abort', closeWaiter);
+    removeAbortListener();
     closeWaiter();
     await collectFulfilled(
       sources.map((source) => source.close()),

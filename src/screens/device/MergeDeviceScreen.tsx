@@ -29,7 +29,7 @@ export function MergeDeviceScreen({ navigation, route }: TabScreenProps<'MergeDe
     return sortDevices(searchDevices(others, searchText), 'name');
   }
 
-  async function mergeWith(other: DeviceSummary) {
+  async function mergeWithDevice(other: DeviceSummary) {
     const device = query.data?.find((entry) => entry.id === deviceId);
     if (device && (await mergeDevices(device, other))) navigation.goBack();
   }
@@ -54,7 +54,9 @@ export function MergeDeviceScreen({ navigation, route }: TabScreenProps<'MergeDe
             header={header}
             groups={[{ key: 'candidates', data: listCandidates(entries) }]}
             getKey={(entry) => entry.id}
-            renderRow={(entry) => <InventoryRow device={entry} now={now} onPress={mergeWith} />}
+            renderRow={(entry) => (
+              <InventoryRow device={entry} now={now} onPress={mergeWithDevice} />
+            )}
             emptyState={
               <EmptyState
                 icon="set-merge"

@@ -31,7 +31,7 @@ function getHeading(name: string) {
   return screen.getByRole('heading', { name });
 }
 
-it('shows the trial days left and the store’s prices', async () => {
+it('shows the trial days left', async () => {
   await renderApp(services);
   services.clock.advanceTime(3 * DAY_MS);
   await restartApp(services);
@@ -39,6 +39,13 @@ it('shows the trial days left and the store’s prices', async () => {
   await pressButton('Trial · 11 days left');
 
   expect(screen.getByText('11 days left in your free trial')).toBeVisible();
+});
+
+it('shows the store’s prices with the yearly plan selected', async () => {
+  await renderApp(services);
+
+  await pressButton('Trial · 14 days left');
+
   expect(screen.getByRole('radio', { name: '$2.99' })).not.toBeChecked();
   expect(screen.getByRole('radio', { name: '$19.99' })).toBeChecked();
   expect(screen.getByRole('radio', { name: '$49.99' })).not.toBeChecked();

@@ -19,10 +19,15 @@ async function startPausedScan(fraction = 0.5) {
   await pressButton('Scan now');
 }
 
-it('shows the probed address count and the devices found so far', async () => {
+it('shows the probed address count', async () => {
   await startPausedScan();
 
   expect(screen.getByText('127 of 254 addresses checked')).toBeVisible();
+});
+
+it('lists the devices found so far', async () => {
+  await startPausedScan();
+
   expect(screen.getByText('4 devices found')).toBeVisible();
   expect(screen.getByText('printer-1')).toBeVisible();
   expect(screen.getByText('Looking for a name…')).toBeVisible();

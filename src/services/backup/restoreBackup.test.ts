@@ -2,15 +2,11 @@ import { DAY_MS } from '@/config/time';
 import { MIGRATIONS } from '@/db/migrations';
 import { startMonitoring } from '@/services/monitoring/startMonitoring';
 import { saveEarlyResults } from '@/services/scan/saveEarlyResults';
+import { startPausedScan } from '@/services/scan/testing/partialScans';
 import { dumpTables, findDevice, getLatestNetwork } from '@/services/scan/testing/queries';
 import { getSettings, updateSettings } from '@/services/settings/settings';
 import { runDailyCleanup } from '@/services/storage/runDailyCleanup';
-import {
-  queryRows,
-  recordSampleData,
-  startPausedScan,
-  writeBackup,
-} from '@/services/storage/testing/fixtures';
+import { queryRows, recordSampleData, writeBackup } from '@/services/storage/testing/fixtures';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
 import { GATEWAY, LAPTOP, PRINTER } from '@dev/testing/testHosts';
@@ -78,7 +74,7 @@ it('migrates a backup of an earlier schema version', async () => {
 });
 
 it('stores nothing from a scan that was running', async () => {
-  const { outcome } = await startPausedScan(target);
+  const { outcome } = await startPausedScan(target, target.scanProbe.hosts);
 
   await restoreSource();
 
@@ -87,7 +83,7 @@ it('stores nothing from a scan that was running', async () => {
 });
 
 it('marks a scan that was running during the backup as interrupted', async () => {
-  const { outcome } = await startPausedScan(source);
+  const { outcome } = await startPausedScan(source, source.scanProbe.hosts);
   await saveEarlyResults(source);
 
   await restoreSource();

@@ -1,6 +1,5 @@
 import { deleteScan } from '@/services/history/deleteScan';
 import { getScanResult } from '@/services/scan/getScanResult';
-import { ROUTER, TV } from '@/services/scan/testing/hosts';
 import {
   dumpTables,
   findDevice,
@@ -9,6 +8,7 @@ import {
 } from '@/services/scan/testing/queries';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, TV } from '@dev/testing/testHosts';
 
 import { deleteDevice } from './deleteDevice';
 import { getDeviceDetail } from './getDeviceDetail';
@@ -20,7 +20,7 @@ let deviceId;
 
 beforeEach(async () => {
   services = createTestServices();
-  scanId = await recordScan(services, [ROUTER, TV]);
+  scanId = await recordScan(services, [GATEWAY, TV]);
   deviceId = (await findDevice(services, 'lounge-tv')).id;
   const edits = { customName: 'TV', note: 'Bought in May', reviewStatus: 'trusted' };
   await updateDevice(services, { deviceId, edits });
@@ -28,7 +28,7 @@ beforeEach(async () => {
 });
 
 it('removes the device from the inventory', async () => {
-  expect(await listInventory(services)).toMatchObject([{ ip: ROUTER.ip }]);
+  expect(await listInventory(services)).toMatchObject([{ ip: GATEWAY.ip }]);
   await expect(getDeviceDetail(services, deviceId)).rejects.toMatchObject({ code: 'notFound' });
 });
 
@@ -39,11 +39,11 @@ it('keeps the device in the scans that observed it', async () => {
 });
 
 it('does not report the device as missing', async () => {
-  expect(await listChanges(services, await recordScan(services, [ROUTER]))).toEqual([]);
+  expect(await listChanges(services, await recordScan(services, [GATEWAY]))).toEqual([]);
 });
 
 it('adds a new unreviewed device when the host responds again', async () => {
-  await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [GATEWAY, TV]);
 
   expect(await findDevice(services, 'lounge-tv')).toMatchObject({
     isNew: true,

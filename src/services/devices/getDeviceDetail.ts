@@ -5,6 +5,7 @@ import { identifyDevice } from '@/domain/identification/identifyDevice';
 import { listCurrentClues } from '@/domain/inventory/clues';
 import { listNameRecords } from '@/domain/inventory/names';
 import { suggestMerges } from '@/domain/inventory/suggestMerges';
+import { listPortsInState } from '@/domain/network/listPortsInState';
 import { listDeviceChecks } from '@/services/security/listDeviceChecks';
 import type { SqlExecutor } from '@/types/database';
 import type { Device } from '@/types/device';
@@ -41,7 +42,7 @@ export function getDeviceDetail(
     const [, ...mergedRecords] = group.records;
     const network = await requireNetwork(sql, device.networkId);
     const clues = listCurrentClues(device.clues);
-    const openPorts = device.ports.filter(({ state }) => state === 'open').map(({ port }) => port);
+    const openPorts = listPortsInState(device.ports, 'open');
     return {
       ...summarizeDevice(group, network),
       customType: device.customType,

@@ -1,8 +1,8 @@
-import { ROUTER, TV } from '@/services/scan/testing/hosts';
 import { findDevice, listInventory } from '@/services/scan/testing/queries';
 import { buildClue, buildHost } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { NAMED_GATEWAY, TV } from '@dev/testing/testHosts';
 
 import { getObservation } from './getObservation';
 import { listObservations } from './listObservations';
@@ -15,7 +15,7 @@ beforeEach(() => {
 
 it('pages through all observations, newest first', async () => {
   const scanIds = [];
-  while (scanIds.length < 35) scanIds.unshift(await recordScan(services, [ROUTER]));
+  while (scanIds.length < 35) scanIds.unshift(await recordScan(services, [NAMED_GATEWAY]));
   const deviceId = (await findDevice(services, 'gateway-1')).id;
 
   const firstPage = await listObservations(services, { deviceId, offset: 0 });
@@ -49,8 +49,8 @@ it.each(["Den'); DROP TABLE scans; --", '["Den"]', 'Küche 📺'])(
 );
 
 it('rejects with notFound for a scan that did not observe the device', async () => {
-  const scanId = await recordScan(services, [ROUTER]);
-  await recordScan(services, [ROUTER, TV]);
+  const scanId = await recordScan(services, [NAMED_GATEWAY]);
+  await recordScan(services, [NAMED_GATEWAY, TV]);
   const deviceId = (await findDevice(services, 'lounge-tv')).id;
 
   await expect(getObservation(services, { scanId, deviceId })).rejects.toMatchObject({

@@ -1,7 +1,6 @@
 import { getNetworkOverview } from '@/services/networks/getNetworkOverview';
 import { recordScanOnNewSubnet } from '@/services/networks/testing/recordScanOnNewSubnet';
 import { getScanResult } from '@/services/scan/getScanResult';
-import { LAPTOP, LAPTOP_DOCK, ROUTER, TV, VISITOR } from '@/services/scan/testing/hosts';
 import {
   findDevice,
   getLatestNetwork,
@@ -10,6 +9,7 @@ import {
 } from '@/services/scan/testing/queries';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, LAPTOP, LAPTOP_DOCK, TV, VISITOR } from '@dev/testing/testHosts';
 
 import { deleteDevice } from './deleteDevice';
 import { getDeviceDetail } from './getDeviceDetail';
@@ -23,8 +23,8 @@ let dockId;
 
 beforeEach(async () => {
   services = createTestServices();
-  await recordScan(services, [ROUTER, TV, LAPTOP]);
-  await recordScan(services, [ROUTER, TV, LAPTOP_DOCK]);
+  await recordScan(services, [GATEWAY, TV, LAPTOP]);
+  await recordScan(services, [GATEWAY, TV, LAPTOP_DOCK]);
   laptopId = (await findDevice(services, 'study-laptop')).id;
   dockId = (await findDevice(services, 'study-dock')).id;
   await updateDevice(services, { deviceId: dockId, edits: { customName: 'Dock' } });
@@ -32,10 +32,10 @@ beforeEach(async () => {
 });
 
 it('shows one device with two addresses when both records respond', async () => {
-  const scanId = await recordScan(services, [ROUTER, TV, LAPTOP, LAPTOP_DOCK]);
+  const scanId = await recordScan(services, [GATEWAY, TV, LAPTOP, LAPTOP_DOCK]);
 
   expect(await listInventory(services)).toMatchObject([
-    { ip: ROUTER.ip },
+    { ip: GATEWAY.ip },
     { ip: TV.ip },
     { id: laptopId, addresses: [LAPTOP.ip, LAPTOP_DOCK.ip] },
   ]);
@@ -64,9 +64,9 @@ it('hides the added and missing events of the scan in which the records alternat
 });
 
 it('reports the device as missing once when neither record responds', async () => {
-  await recordScan(services, [ROUTER, TV, LAPTOP, LAPTOP_DOCK]);
+  await recordScan(services, [GATEWAY, TV, LAPTOP, LAPTOP_DOCK]);
 
-  const scanId = await recordScan(services, [ROUTER, TV]);
+  const scanId = await recordScan(services, [GATEWAY, TV]);
 
   expect(await listChanges(services, scanId)).toEqual(['missing study-laptop']);
 });
@@ -114,7 +114,7 @@ it('rejects merging across networks', async () => {
 it('deletes the merged records with the device', async () => {
   await deleteDevice(services, laptopId);
 
-  const scanId = await recordScan(services, [ROUTER, TV, LAPTOP_DOCK]);
+  const scanId = await recordScan(services, [GATEWAY, TV, LAPTOP_DOCK]);
 
   expect(await listChanges(services, scanId)).toEqual(['added study-dock']);
 });

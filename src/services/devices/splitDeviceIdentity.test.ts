@@ -1,10 +1,10 @@
 import { deleteScan } from '@/services/history/deleteScan';
 import { getScanResult } from '@/services/scan/getScanResult';
-import { NAMELESS_PRINTER, PRINTER, ROUTER } from '@/services/scan/testing/hosts';
 import { findDevice } from '@/services/scan/testing/queries';
 import { buildHost } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, NAMELESS_PRINTER, PRINTER } from '@dev/testing/testHosts';
 
 import { confirmDeviceIdentity } from './confirmDeviceIdentity';
 import { getDeviceDetail } from './getDeviceDetail';
@@ -17,12 +17,12 @@ let printerId;
 
 beforeEach(async () => {
   services = createTestServices();
-  await recordScan(services, [ROUTER, PRINTER]);
+  await recordScan(services, [GATEWAY, PRINTER]);
   printerId = (await findDevice(services, 'printer-1')).id;
   await trustDevices(services, [printerId]);
 });
 
-const STRANGER = buildHost({ ip: PRINTER.ip, openPorts: [22] });
+const UNKNOWN_HOST = buildHost({ ip: PRINTER.ip, openPorts: [22] });
 
 async function listChangeKinds(scanId: string) {
   const { changes } = await getScanResult(services, scanId);
@@ -30,7 +30,7 @@ async function listChangeKinds(scanId: string) {
 }
 
 it('needs review for a trusted device until its identity is confirmed', async () => {
-  await recordScan(services, [ROUTER, NAMELESS_PRINTER]);
+  await recordScan(services, [GATEWAY, NAMELESS_PRINTER]);
   expect(await getDeviceDetail(services, printerId)).toMatchObject({ needsReview: true });
 
   await confirmDeviceIdentity(services, printerId);
@@ -42,8 +42,8 @@ it('needs review for a trusted device until its identity is confirmed', async ()
 });
 
 it('moves the unconfirmed observations to a new unreviewed device', async () => {
-  await recordScan(services, [ROUTER, STRANGER]);
-  await recordScan(services, [ROUTER, STRANGER]);
+  await recordScan(services, [GATEWAY, UNKNOWN_HOST]);
+  await recordScan(services, [GATEWAY, UNKNOWN_HOST]);
 
   const createdId = await splitDeviceIdentity(services, printerId);
 
@@ -62,7 +62,7 @@ it('moves the unconfirmed observations to a new unreviewed device', async () => 
 });
 
 it('makes the first moved observation a first observation', async () => {
-  const scanId = await recordScan(services, [ROUTER, STRANGER]);
+  const scanId = await recordScan(services, [GATEWAY, UNKNOWN_HOST]);
 
   const deviceId = await splitDeviceIdentity(services, printerId);
 
@@ -73,7 +73,7 @@ it('makes the first moved observation a first observation', async () => {
 });
 
 it('replaces the changes between the two devices with added and missing', async () => {
-  const scanId = await recordScan(services, [ROUTER, STRANGER]);
+  const scanId = await recordScan(services, [GATEWAY, UNKNOWN_HOST]);
 
   const createdId = await splitDeviceIdentity(services, printerId);
 
@@ -84,8 +84,8 @@ it('replaces the changes between the two devices with added and missing', async 
 });
 
 it('moves later events to the new device', async () => {
-  await recordScan(services, [ROUTER, STRANGER]);
-  const scanId = await recordScan(services, [ROUTER]);
+  await recordScan(services, [GATEWAY, UNKNOWN_HOST]);
+  const scanId = await recordScan(services, [GATEWAY]);
 
   const createdId = await splitDeviceIdentity(services, printerId);
 
@@ -93,8 +93,8 @@ it('moves later events to the new device', async () => {
 });
 
 it('adds no second missing event when the original was already absent', async () => {
-  await recordScan(services, [ROUTER]);
-  const scanId = await recordScan(services, [ROUTER, STRANGER]);
+  await recordScan(services, [GATEWAY]);
+  const scanId = await recordScan(services, [GATEWAY, UNKNOWN_HOST]);
 
   const createdId = await splitDeviceIdentity(services, printerId);
 
@@ -102,8 +102,8 @@ it('adds no second missing event when the original was already absent', async ()
 });
 
 it('splits after the first unconfirmed scan was deleted', async () => {
-  await deleteScan(services, await recordScan(services, [ROUTER, STRANGER]));
-  await recordScan(services, [ROUTER, STRANGER]);
+  await deleteScan(services, await recordScan(services, [GATEWAY, UNKNOWN_HOST]));
+  await recordScan(services, [GATEWAY, UNKNOWN_HOST]);
 
   const createdId = await splitDeviceIdentity(services, printerId);
 
@@ -116,7 +116,7 @@ it('rejects a device whose identity is confirmed', async () => {
 
 it("gives the new device none of the original's open ports", async () => {
   const unprobedHost = buildHost({ ip: PRINTER.ip, otherPortState: 'inconclusive' });
-  await recordScan(services, [ROUTER, unprobedHost]);
+  await recordScan(services, [GATEWAY, unprobedHost]);
 
   const createdId = await splitDeviceIdentity(services, printerId);
 
@@ -127,7 +127,7 @@ it("gives the new device none of the original's open ports", async () => {
 });
 
 it('suggests no merge of the two devices', async () => {
-  await recordScan(services, [ROUTER, STRANGER]);
+  await recordScan(services, [GATEWAY, UNKNOWN_HOST]);
 
   const createdId = await splitDeviceIdentity(services, printerId);
 

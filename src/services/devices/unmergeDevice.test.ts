@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
 import { getScanResult } from '@/services/scan/getScanResult';
-import { LAPTOP, LAPTOP_DOCK, PRINTER, ROUTER, TV, VISITOR } from '@/services/scan/testing/hosts';
 import { listInventory } from '@/services/scan/testing/queries';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, LAPTOP, LAPTOP_DOCK, PRINTER, TV, VISITOR } from '@dev/testing/testHosts';
 
 import { getDeviceDetail } from './getDeviceDetail';
 import { mergeDevices } from './mergeDevices';
@@ -13,7 +13,7 @@ import { updateDevice } from './updateDevice';
 
 const HOSTS = [PRINTER, TV, LAPTOP, LAPTOP_DOCK, VISITOR];
 
-async function readAllViews(services, scanIds: string[]) {
+async function readDeviceAndScanViews(services, scanIds: string[]) {
   const devices = await listInventory(services);
   return {
     devices,
@@ -30,13 +30,13 @@ it('restores every view after merging and then unmerging', async () => {
     const services = createTestServices();
     const scanIds = [];
     for (const hosts of [...earlier, merged, ...later]) {
-      scanIds.push(await recordScan(services, [ROUTER, ...hosts]));
+      scanIds.push(await recordScan(services, [GATEWAY, ...hosts]));
     }
     const devices = await listInventory(services);
     const deviceIds = merged.map((host) => devices.find(({ ip }) => ip === host.ip).id);
     const edits = { customName: 'First', note: 'A note', reviewStatus: 'trusted' };
     await updateDevice(services, { deviceId: deviceIds[0], edits });
-    const expected = await readAllViews(services, scanIds);
+    const expected = await readDeviceAndScanViews(services, scanIds);
 
     const sourceIds = deviceIds.slice(0, -1);
     for (const [index, deviceId] of sourceIds.entries()) {
@@ -45,7 +45,7 @@ it('restores every view after merging and then unmerging', async () => {
     expect(await listInventory(services)).toHaveLength(devices.length - sourceIds.length);
     for (const deviceId of sourceIds) await unmergeDevice(services, deviceId);
 
-    expect(await readAllViews(services, scanIds)).toEqual(expected);
+    expect(await readDeviceAndScanViews(services, scanIds)).toEqual(expected);
   });
 
   await fc.assert(property, { seed: 1, numRuns: 25 });

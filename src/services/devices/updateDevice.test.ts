@@ -1,7 +1,7 @@
-import { ROUTER, TV } from '@/services/scan/testing/hosts';
 import { dumpTables, findDevice, listInventory } from '@/services/scan/testing/queries';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, TV } from '@dev/testing/testHosts';
 
 import { getDeviceDetail } from './getDeviceDetail';
 import { trustDevices } from './trustDevices';
@@ -12,7 +12,7 @@ let deviceId;
 
 beforeEach(async () => {
   services = createTestServices();
-  await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [GATEWAY, TV]);
   deviceId = (await findDevice(services, 'lounge-tv')).id;
 });
 
@@ -80,7 +80,7 @@ it('keeps edits through a scan that moves the device', async () => {
   const edits = { customName: 'TV', note: 'Bought in May', reviewStatus: 'trusted' };
   await applyEdits(edits);
 
-  await recordScan(services, [ROUTER, { ...TV, ip: '192.0.2.57' }]);
+  await recordScan(services, [GATEWAY, { ...TV, ip: '192.0.2.57' }]);
 
   expect(await getDeviceDetail(services, deviceId)).toMatchObject({ ...edits, ip: '192.0.2.57' });
 });

@@ -4,8 +4,7 @@ import type { Purchase, VerifyResponse } from '@/types/api';
 import type { VerificationFailure } from '@/types/entitlement';
 import { RequestError } from '@/types/errors';
 import type { Services } from '@/types/services';
-
-import { waitWithTimeout } from './waitWithTimeout';
+import { waitWithTimeout } from '@/utils/waitWithTimeout';
 
 async function sendRequest(services: Services, purchase: Purchase): Promise<VerifyResponse> {
   const attestation = await waitWithTimeout(

@@ -1,9 +1,9 @@
 import { PURCHASE_LIST_TIMEOUT_MS } from '@/config/plan';
 import type { Purchase } from '@/types/api';
 import type { Services } from '@/types/services';
+import { waitWithTimeout } from '@/utils/waitWithTimeout';
 
 import { storePurchases } from './storePurchases';
-import { waitWithTimeout } from './waitWithTimeout';
 
 /** Stores and returns what the store lists, such as a renewal or a completed pending purchase. */
 export async function syncPurchases(services: Services): Promise<Purchase[]> {

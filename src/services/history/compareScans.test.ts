@@ -1,11 +1,11 @@
 import { mergeDevices } from '@/services/devices/mergeDevices';
 import { recordScanOnNewSubnet } from '@/services/networks/testing/recordScanOnNewSubnet';
-import { ROUTER, TV, VISITOR } from '@/services/scan/testing/hosts';
 import { recordCancelledScan } from '@/services/scan/testing/partialScans';
 import { listInventory } from '@/services/scan/testing/queries';
 import { buildHost } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, TV, VISITOR } from '@dev/testing/testHosts';
 
 import { compareScans } from './compareScans';
 
@@ -21,8 +21,8 @@ async function listDifferences(beforeScanId: string, afterScanId: string) {
 }
 
 it('lists added and missing devices', async () => {
-  const beforeScanId = await recordScan(services, [ROUTER, TV]);
-  const afterScanId = await recordScan(services, [ROUTER, VISITOR]);
+  const beforeScanId = await recordScan(services, [GATEWAY, TV]);
+  const afterScanId = await recordScan(services, [GATEWAY, VISITOR]);
 
   expect(await listDifferences(beforeScanId, afterScanId)).toEqual([
     'added visitor-pc',
@@ -31,23 +31,23 @@ it('lists added and missing devices', async () => {
 });
 
 it('swaps scans that are given in reverse order', async () => {
-  const firstScanId = await recordScan(services, [ROUTER, TV]);
-  const secondScanId = await recordScan(services, [ROUTER]);
+  const firstScanId = await recordScan(services, [GATEWAY, TV]);
+  const secondScanId = await recordScan(services, [GATEWAY]);
 
   expect(await listDifferences(secondScanId, firstScanId)).toEqual(['missing lounge-tv']);
 });
 
 it('lists a known device that comes back as returned', async () => {
-  await recordScan(services, [ROUTER, TV]);
-  const beforeScanId = await recordScan(services, [ROUTER]);
-  const afterScanId = await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [GATEWAY, TV]);
+  const beforeScanId = await recordScan(services, [GATEWAY]);
+  const afterScanId = await recordScan(services, [GATEWAY, TV]);
 
   expect(await listDifferences(beforeScanId, afterScanId)).toEqual(['returned lounge-tv']);
 });
 
 it('lists nothing as missing from a cancelled scan', async () => {
-  const beforeScanId = await recordScan(services, [ROUTER, TV]);
-  const afterScanId = await recordCancelledScan(services, [ROUTER]);
+  const beforeScanId = await recordScan(services, [GATEWAY, TV]);
+  const afterScanId = await recordCancelledScan(services, [GATEWAY]);
 
   expect(await listDifferences(beforeScanId, afterScanId)).toEqual([]);
 });
@@ -67,7 +67,7 @@ it('treats merged records as one device', async () => {
 });
 
 it('rejects scans of two networks', async () => {
-  const beforeScanId = await recordScan(services, [ROUTER]);
+  const beforeScanId = await recordScan(services, [GATEWAY]);
   const afterScanId = await recordScanOnNewSubnet(services, [VISITOR]);
 
   await expect(listDifferences(beforeScanId, afterScanId)).rejects.toThrow('one network');

@@ -1,4 +1,3 @@
-import { LAPTOP, PRINTER, ROUTER, TV, VISITOR } from '@/services/scan/testing/hosts';
 import {
   dumpTables,
   findDevice,
@@ -7,6 +6,7 @@ import {
 } from '@/services/scan/testing/queries';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, LAPTOP, PRINTER, TV, VISITOR } from '@dev/testing/testHosts';
 
 import { deleteScan } from './deleteScan';
 
@@ -18,19 +18,19 @@ let scanIds;
 beforeEach(async () => {
   services = createTestServices();
   scanIds = [
-    await recordScan(services, [ROUTER, TV, PRINTER]),
-    await recordScan(services, [ROUTER, MOVED_TV, LAPTOP]),
+    await recordScan(services, [GATEWAY, TV, PRINTER]),
+    await recordScan(services, [GATEWAY, MOVED_TV, LAPTOP]),
   ];
 });
 
-async function deleteEveryScan() {
+async function deleteAllScans() {
   for (const scanId of scanIds) await deleteScan(services, scanId);
 }
 
 it('keeps the inventory and its IP history', async () => {
   const expected = await listInventory(services);
 
-  await deleteEveryScan();
+  await deleteAllScans();
 
   expect(await listInventory(services)).toEqual(expected);
   expect(await findDevice(services, 'lounge-tv')).toMatchObject({
@@ -39,7 +39,7 @@ it('keeps the inventory and its IP history', async () => {
 });
 
 it('leaves no observation or event rows', async () => {
-  await deleteEveryScan();
+  await deleteAllScans();
 
   expect(await dumpTables(services)).toMatchObject({
     scans: [],
@@ -49,13 +49,13 @@ it('leaves no observation or event rows', async () => {
 });
 
 it('alerts only for new devices in the next scan', async () => {
-  await deleteEveryScan();
+  await deleteAllScans();
 
-  const scanId = await recordScan(services, [ROUTER, MOVED_TV, PRINTER, LAPTOP, VISITOR]);
+  const scanId = await recordScan(services, [GATEWAY, MOVED_TV, PRINTER, LAPTOP, VISITOR]);
 
   expect(services.notifier.scheduledBatches.at(-1)).toMatchObject({
     scanId,
-    body: 'visitor-pc (192.0.2.77)',
+    body: 'visitor-pc (192.0.2.150)',
   });
 });
 
@@ -63,8 +63,8 @@ it('keeps the events of a later scan', async () => {
   await deleteScan(services, scanIds[0]);
 
   expect(await listChanges(services, scanIds[1])).toEqual([
-    'added study-laptop',
     'ipChanged lounge-tv',
+    'added study-laptop',
     'missing printer-1',
   ]);
 });

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS } from '@/config/time';
 import { recordScanOnNewSubnet } from '@/services/networks/testing/recordScanOnNewSubnet';
-import { ROUTER, VISITOR } from '@/services/scan/testing/hosts';
 import { findDevice, getLatestNetwork } from '@/services/scan/testing/queries';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, VISITOR } from '@dev/testing/testHosts';
 
 import { compareScans } from './compareScans';
 import { listScans } from './listScans';
@@ -21,7 +21,7 @@ async function listScanIds(query = {}) {
 
 it('pages through all scans, newest first', async () => {
   const scanIds = [];
-  while (scanIds.length < 35) scanIds.unshift(await recordScan(services, [ROUTER]));
+  while (scanIds.length < 35) scanIds.unshift(await recordScan(services, [GATEWAY]));
 
   const { nextOffset } = await listScans(services, { offset: 0 });
 
@@ -31,7 +31,7 @@ it('pages through all scans, newest first', async () => {
 });
 
 it('filters by networkId', async () => {
-  await recordScan(services, [ROUTER]);
+  await recordScan(services, [GATEWAY]);
   const scanId = await recordScanOnNewSubnet(services, [VISITOR]);
 
   const networkId = (await getLatestNetwork(services)).id;
@@ -47,9 +47,9 @@ describe.each([
   let secondScanId;
 
   beforeEach(async () => {
-    firstScanId = await recordScan(services, [ROUTER]);
+    firstScanId = await recordScan(services, [GATEWAY]);
     services.clock.advanceTime(clockChangeMs);
-    secondScanId = await recordScan(services, [ROUTER, VISITOR]);
+    secondScanId = await recordScan(services, [GATEWAY, VISITOR]);
   });
 
   it("lists the later scan first, with the clock's time", async () => {

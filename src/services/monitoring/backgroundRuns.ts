@@ -1,12 +1,14 @@
 import type { Unsubscribe } from '@/types/services';
+import { addAbortListener } from '@/utils/addAbortListener';
+import { ListenerSet } from '@/utils/ListenerSet';
 
 interface ActiveRun {
   completion: Promise<void>;
-  abort(): void;
+  abortRun(): void;
 }
 
 const activeRuns = new Set<ActiveRun>();
-const runEndListeners = new Set<() => void>();
+const runEndListeners = new ListenerSet();
 
 /** Runs `operation` with a signal that `systemSignal` and `cancelBackgroundRuns` both abort. */
 export async function trackBackgroundRun(
@@ -14,27 +16,26 @@ export async function trackBackgroundRun(
   operation: (signal: AbortSignal) => Promise<void>,
 ): Promise<void> {
   const abortController = new AbortController();
-  const abort = () => abortController.abort();
-  if (systemSignal.aborted) abort();
-  systemSignal.addEventListener('abort', abort);
+  const abortRun = () => abortController.abort();
+  const removeAbortListener = addAbortListener(systemSignal, abortRun);
 
-  const run = { abort, completion: operation(abortController.signal) };
+  const run = { abortRun, completion: operation(abortController.signal) };
   activeRuns.add(run);
   try {
     await run.completion;
   } finally {
+    removeAbortListener();
     activeRuns.delete(run);
-    runEndListeners.forEach((listener) => listener());
+    runEndListeners.emit();
   }
 }
 
 /** Resolves after every active run has written its last result. */
 export async function cancelBackgroundRuns(): Promise<void> {
-  activeRuns.forEach((run) => run.abort());
+  activeRuns.forEach((run) => run.abortRun());
   await Promise.allSettled([...activeRuns].map((run) => run.completion));
 }
 
 export function addRunEndListener(listener: () => void): Unsubscribe {
-  runEndListeners.add(listener);
-  return () => void runEndListeners.delete(listener);
+  return runEndListeners.add(listener);
 }

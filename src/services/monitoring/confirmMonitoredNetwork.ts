@@ -13,8 +13,9 @@ export async function confirmMonitoredNetwork(
   { wifi, signal }: { wifi: WifiInfo; signal: AbortSignal },
 ): Promise<Network | null> {
   const { database, scanProbe } = services;
-  const listNetworks = () => database.withConnection((sql) => listNetworksOnSubnet(sql, wifi));
-  const networks = await listNetworks();
+  const loadSubnetNetworks = () =>
+    database.withConnection((sql) => listNetworksOnSubnet(sql, wifi));
+  const networks = await loadSubnetNetworks();
   const bssidMatches = networks.filter((network) => isKnownBssid(network, wifi));
   if (bssidMatches.length > 0) return bssidMatches.find(({ isMonitored }) => isMonitored) ?? null;
 
@@ -35,6 +36,7 @@ export async function confirmMonitoredNetwork(
   // During the requests the user can deselect or delete the network, or restore a backup.
   const confirmedId = confirmNetwork(candidates, hosts)?.id;
   return (
-    (await listNetworks()).find(({ id, isMonitored }) => id === confirmedId && isMonitored) ?? null
+    (await loadSubnetNetworks()).find(({ id, isMonitored }) => id === confirmedId && isMonitored) ??
+    null
   );
 }

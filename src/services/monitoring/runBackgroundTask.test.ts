@@ -67,9 +67,9 @@ describe('without an SSID', () => {
 
 describe('a skipped run', () => {
   it('sweeps nothing on another network with the same subnet and router', async () => {
-    const till = buildHost({ ip: PRINTER.ip, hostname: 'till' });
+    const foreignHost = buildHost({ ip: PRINTER.ip, hostname: 'till' });
 
-    const { outcome } = await recordBackgroundRun(services, [GATEWAY, till, VISITOR]);
+    const { outcome } = await recordBackgroundRun(services, [GATEWAY, foreignHost, VISITOR]);
 
     expect(outcome).toEqual({ kind: 'notStarted', reason: 'otherNetwork' });
     expect(services.scanProbe.scanCount).toBe(0);

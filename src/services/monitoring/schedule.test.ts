@@ -34,7 +34,7 @@ it('keeps the stored interval when the system refuses the new one', async () => 
   expect((await getSettings(services)).intervalHours).toBe(6);
 });
 
-it('unregisters the task and forgets the last run in stopMonitoring', async () => {
+it('unregisters the task and clears the last run in stopMonitoring', async () => {
   await recordBackgroundRun(services, HOME_HOSTS);
 
   await stopMonitoring(services);

@@ -3,7 +3,7 @@ import { updateSettings } from '@/services/settings/settings';
 import { cancelBackgroundRuns } from './backgroundRuns';
 import { type ScheduleServices, updateSchedule } from './schedule';
 
-/** Turns monitoring off, unregisters the task, ends an active run and forgets the last one. */
+/** Turns monitoring and its task off, ends an active run and clears `lastBackgroundRun`. */
 export async function stopMonitoring(services: ScheduleServices): Promise<void> {
   await updateSchedule(services, { monitoringEnabled: false });
   await cancelBackgroundRuns();

@@ -1,9 +1,9 @@
-import { LAPTOP, PRINTER, ROUTER, TV, VISITOR } from '@/services/scan/testing/hosts';
 import { recordCancelledScan } from '@/services/scan/testing/partialScans';
 import { getLatestNetwork } from '@/services/scan/testing/queries';
 import { buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { LAPTOP, NAMED_GATEWAY, PRINTER, TV, VISITOR } from '@dev/testing/testHosts';
 
 import { findCurrentNetwork } from './findCurrentNetwork';
 import { listNetworks } from './listNetworks';
@@ -23,26 +23,26 @@ const OFFICE_HOSTS = [
 ];
 
 it('joins the same network from another SSID and BSSID', async () => {
-  await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [NAMED_GATEWAY, TV]);
   services.wifi.setWifiInfo(HOME_5G);
 
-  await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [NAMED_GATEWAY, TV]);
 
   expect(await listNetworks(services)).toHaveLength(1);
 });
 
 it('keeps the network and its SSID when location is denied later', async () => {
-  await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [NAMED_GATEWAY, TV]);
   services.permissions.locationStatus = 'denied';
 
-  await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [NAMED_GATEWAY, TV]);
 
   expect(await listNetworks(services)).toMatchObject([{ ssid: 'Maple Street' }]);
 });
 
 it('separates two networks with an equal subnet, no SSID and one laptop in common', async () => {
   services.permissions.locationStatus = 'denied';
-  await recordScan(services, [ROUTER, TV, PRINTER, LAPTOP]);
+  await recordScan(services, [NAMED_GATEWAY, TV, PRINTER, LAPTOP]);
 
   await recordScan(services, [...OFFICE_HOSTS, LAPTOP]);
 
@@ -50,19 +50,19 @@ it('separates two networks with an equal subnet, no SSID and one laptop in commo
 });
 
 it('returns to the known network after an empty scan on another SSID created a duplicate', async () => {
-  await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [NAMED_GATEWAY, TV]);
   const home = await getLatestNetwork(services);
   services.wifi.setWifiInfo(HOME_5G);
   await recordCancelledScan(services, []);
 
-  await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [NAMED_GATEWAY, TV]);
 
   expect(await getLatestNetwork(services)).toMatchObject({ id: home.id });
 });
 
 it("does not learn another network's BSSID from an empty scan", async () => {
   services.permissions.locationStatus = 'denied';
-  await recordScan(services, [ROUTER, TV, PRINTER]);
+  await recordScan(services, [NAMED_GATEWAY, TV, PRINTER]);
   services.permissions.locationStatus = 'granted';
   services.wifi.setWifiInfo(buildWifiInfo({ ssid: 'Office' }));
   await recordCancelledScan(services, []);
@@ -73,7 +73,7 @@ it("does not learn another network's BSSID from an empty scan", async () => {
 });
 
 describe('findCurrentNetwork', () => {
-  beforeEach(() => recordScan(services, [ROUTER, TV]));
+  beforeEach(() => recordScan(services, [NAMED_GATEWAY, TV]));
 
   it('returns the network of the present Wi-Fi, not the latest one', async () => {
     await recordScanOnNewSubnet(services, [VISITOR]);

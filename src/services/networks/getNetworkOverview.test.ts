@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
 
 import { deleteDevice } from '@/services/devices/deleteDevice';
-import { ROUTER, TV, VISITOR } from '@/services/scan/testing/hosts';
 import { findDevice, getLatestNetwork } from '@/services/scan/testing/queries';
 import { buildHost } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, TV, VISITOR } from '@dev/testing/testHosts';
 
 import { getNetworkOverview } from './getNetworkOverview';
 
@@ -14,13 +14,13 @@ let networkId;
 
 beforeEach(async () => {
   services = createTestServices();
-  await recordScan(services, [ROUTER]);
+  await recordScan(services, [GATEWAY]);
   networkId = (await getLatestNetwork(services)).id;
 });
 
 it('returns the last scan and the newest event of each device', async () => {
-  await recordScan(services, [ROUTER, TV, VISITOR]);
-  const scanId = await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [GATEWAY, TV, VISITOR]);
+  const scanId = await recordScan(services, [GATEWAY, TV]);
 
   expect(await getNetworkOverview(services, networkId)).toMatchObject({
     lastScan: { id: scanId },
@@ -33,7 +33,7 @@ it('returns the last scan and the newest event of each device', async () => {
 
 it('limits recent changes to 5 devices', async () => {
   await recordScan(services, [
-    ROUTER,
+    GATEWAY,
     ...range(10, 18).map((octet) => buildHost({ ip: `192.0.2.${octet}` })),
   ]);
 
@@ -47,8 +47,8 @@ it('lists a new device ahead of five other changes of its scan', async () => {
     range(10, 15).map((octet) =>
       buildHost({ ip: `192.0.2.${octet}`, stableId: `udn-${octet}`, openPorts }),
     );
-  await recordScan(services, [ROUTER, ...buildHosts([])]);
-  await recordScan(services, [ROUTER, ...buildHosts([22]), VISITOR]);
+  await recordScan(services, [GATEWAY, ...buildHosts([])]);
+  await recordScan(services, [GATEWAY, ...buildHosts([22]), VISITOR]);
 
   const { recentChanges } = await getNetworkOverview(services, networkId);
 
@@ -56,7 +56,7 @@ it('lists a new device ahead of five other changes of its scan', async () => {
 });
 
 it('omits the changes of deleted devices', async () => {
-  await recordScan(services, [ROUTER, VISITOR]);
+  await recordScan(services, [GATEWAY, VISITOR]);
 
   await deleteDevice(services, (await findDevice(services, 'visitor-pc')).id);
 

@@ -1,9 +1,9 @@
 import { trustDevices } from '@/services/devices/trustDevices';
 import { getScanResult } from '@/services/scan/getScanResult';
-import { ROUTER, TV, VISITOR } from '@/services/scan/testing/hosts';
 import { dumpTables, findDevice, getLatestNetwork } from '@/services/scan/testing/queries';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, TV, VISITOR } from '@dev/testing/testHosts';
 
 import { deleteNetwork } from './deleteNetwork';
 import { listNetworks } from './listNetworks';
@@ -16,7 +16,7 @@ let networkId;
 
 beforeEach(async () => {
   services = createTestServices();
-  await recordScan(services, [ROUTER, TV]);
+  await recordScan(services, [GATEWAY, TV]);
   networkId = (await getLatestNetwork(services)).id;
 });
 
@@ -34,7 +34,7 @@ it('lists the most recently seen network first, with its counts', async () => {
 it('keeps a trimmed custom name through later scans', async () => {
   await renameNetwork(services, { networkId, customName: " Mum's; -- " });
 
-  const { scan } = await getScanResult(services, await recordScan(services, [ROUTER]));
+  const { scan } = await getScanResult(services, await recordScan(services, [GATEWAY]));
 
   expect(scan.networkName).toBe("Mum's; --");
 });
@@ -63,7 +63,7 @@ it('leaves the other networks unchanged when one is deleted', async () => {
 });
 
 it('leaves no row when a network with merged devices, events and aliases is deleted', async () => {
-  await recordScan(services, [ROUTER, VISITOR]);
+  await recordScan(services, [GATEWAY, VISITOR]);
   await recordScanOnNewSubnet(services, [TV]);
   const knownNetworkId = (await getLatestNetwork(services)).id;
 

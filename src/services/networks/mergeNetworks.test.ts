@@ -5,7 +5,6 @@ import { updateDevice } from '@/services/devices/updateDevice';
 import { listScans } from '@/services/history/listScans';
 import { buildHtmlReport } from '@/services/reports/buildHtmlReport';
 import { loadReportData } from '@/services/reports/loadReportData';
-import { LAPTOP, ROUTER, TV } from '@/services/scan/testing/hosts';
 import { findDevice, listChanges } from '@/services/scan/testing/queries';
 import { getSecurityChecks } from '@/services/security/getSecurityChecks';
 import { getToolResult } from '@/services/tools/toolResults';
@@ -13,23 +12,24 @@ import { buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
 import { recordToolResult } from '@dev/testing/recordToolResult';
+import { NAMED_GATEWAY, PRINTER, TV } from '@dev/testing/testHosts';
 
 import { listNetworks } from './listNetworks';
 import { mergeNetworks } from './mergeNetworks';
 import { renameNetwork } from './renameNetwork';
 import { recordScanOnNewSubnet } from './testing/recordScanOnNewSubnet';
 
-const NEW_ROUTER = buildHost({ ip: ROUTER.ip, stableId: 'new-router-udn' });
+const NEW_GATEWAY = buildHost({ ip: NAMED_GATEWAY.ip, stableId: 'new-gateway-udn' });
 
 let services;
 let networkIds;
 
 beforeEach(async () => {
   services = createTestServices();
-  await recordScan(services, [ROUTER, TV, LAPTOP]);
+  await recordScan(services, [NAMED_GATEWAY, TV, PRINTER]);
   const deviceId = (await findDevice(services, 'lounge-tv')).id;
   await updateDevice(services, { deviceId, edits: { customName: 'TV', note: 'Bought in May' } });
-  await recordScanOnNewSubnet(services, [NEW_ROUTER, TV]);
+  await recordScanOnNewSubnet(services, [NEW_GATEWAY, TV]);
   const [network, known] = await listNetworks(services);
   networkIds = { networkId: network.id, knownNetworkId: known.id };
 });
@@ -74,23 +74,23 @@ it('lists this phone once', async () => {
 it('does not count a device of the old subnet as seen in the last scan', async () => {
   await mergeNetworks(services, networkIds);
 
-  expect(await findDevice(services, 'study-laptop')).toMatchObject({ inLastScan: false });
+  expect(await findDevice(services, 'printer-1')).toMatchObject({ inLastScan: false });
 });
 
 it('joins later scans on the new subnet and recognizes a device that was away', async () => {
   const id = await mergeNetworks(services, networkIds);
 
-  const scanId = await recordScanOnNewSubnet(services, [NEW_ROUTER, TV, LAPTOP]);
+  const scanId = await recordScanOnNewSubnet(services, [NEW_GATEWAY, TV, PRINTER]);
 
   expect(await listNetworks(services)).toMatchObject([{ id }]);
-  expect(await listChanges(services, scanId)).toEqual(['ipChanged study-laptop']);
+  expect(await listChanges(services, scanId)).toEqual(['ipChanged printer-1']);
 });
 
 it('joins later scans on the old subnet', async () => {
   const id = await mergeNetworks(services, networkIds);
   services.wifi.setWifiInfo(buildWifiInfo());
 
-  await recordScan(services, [ROUTER, TV, LAPTOP]);
+  await recordScan(services, [NAMED_GATEWAY, TV, PRINTER]);
 
   expect(await listNetworks(services)).toMatchObject([{ id, subnetCidr: '192.0.2.0/24' }]);
   expect(services.notifier.scheduledBatches).toEqual([]);
@@ -115,21 +115,23 @@ it('moves tool results to the known network', async () => {
 
 it('counts only the latest scan as the last one when the networks alternated', async () => {
   services.wifi.setWifiInfo(buildWifiInfo());
-  await recordScan(services, [ROUTER, TV, LAPTOP]);
-  await recordScanOnNewSubnet(services, [NEW_ROUTER, TV]);
+  await recordScan(services, [NAMED_GATEWAY, TV, PRINTER]);
+  await recordScanOnNewSubnet(services, [NEW_GATEWAY, TV]);
 
   await mergeNetworks(services, networkIds);
 
-  expect(await findDevice(services, 'study-laptop')).toMatchObject({ inLastScan: false });
+  expect(await findDevice(services, 'printer-1')).toMatchObject({ inLastScan: false });
 });
 
 it('links no devices by an identifier that one network found to be shared', async () => {
-  const twins = ['192.0.2.60', '192.0.2.61'].map((ip) => buildHost({ ip, stableId: 'twin-udn' }));
-  await recordScanOnNewSubnet(services, [NEW_ROUTER, TV, twins[1]]);
+  const hostsWithSharedId = ['192.0.2.60', '192.0.2.61'].map((ip) =>
+    buildHost({ ip, stableId: 'shared-udn' }),
+  );
+  await recordScanOnNewSubnet(services, [NEW_GATEWAY, TV, hostsWithSharedId[1]]);
   services.wifi.setWifiInfo(buildWifiInfo());
-  const speaker = buildHost({ ip: '192.0.2.62', hostname: 'den', stableId: 'twin-udn' });
-  await recordScan(services, [ROUTER, speaker]);
-  await recordScan(services, [ROUTER, ...twins]);
+  const speaker = buildHost({ ip: '192.0.2.62', hostname: 'den', stableId: 'shared-udn' });
+  await recordScan(services, [NAMED_GATEWAY, speaker]);
+  await recordScan(services, [NAMED_GATEWAY, ...hostsWithSharedId]);
   const { id } = await findDevice(services, 'den');
 
   await mergeNetworks(services, networkIds);

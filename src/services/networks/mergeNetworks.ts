@@ -17,8 +17,8 @@ import type { Services } from '@/types/services';
 
 function combineNetworks(network: Network, known: Network): Network {
   const [earlier, later] = network.lastSeen < known.lastSeen ? [network, known] : [known, network];
-  const firstScanTimes = [network, known].flatMap((side) => side.firstCompletedScanAt ?? []);
-  const lastScanTimes = [network, known].flatMap((side) => side.lastCompletedScanAt ?? []);
+  const firstScanTimes = [network, known].flatMap((entry) => entry.firstCompletedScanAt ?? []);
+  const lastScanTimes = [network, known].flatMap((entry) => entry.lastCompletedScanAt ?? []);
   return {
     ...later,
     id: known.id,

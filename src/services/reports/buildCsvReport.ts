@@ -1,5 +1,5 @@
+import { listPortsInState } from '@/domain/network/listPortsInState';
 import { serializeCsv } from '@/domain/reports/serializeCsv';
-import { listPortsInState } from '@/domain/security/evaluatePorts';
 import { formatDeviceName } from '@/i18n/deviceText';
 import type { DeviceSummary } from '@/types/deviceViews';
 import type { ScanResult } from '@/types/scanViews';

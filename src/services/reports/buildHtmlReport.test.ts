@@ -1,10 +1,10 @@
 import { updateDevice } from '@/services/devices/updateDevice';
-import { PRINTER, ROUTER, TV } from '@/services/scan/testing/hosts';
 import { recordCancelledScan } from '@/services/scan/testing/partialScans';
 import { findDevice } from '@/services/scan/testing/queries';
 import { buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, PRINTER, TV } from '@dev/testing/testHosts';
 
 import { buildHtmlReport } from './buildHtmlReport';
 import { loadReportData } from './loadReportData';
@@ -38,15 +38,15 @@ it.each([
   ['limits', 'doesn’t certify'],
   ['rules version', 'Rules version 1'],
 ])('contains the %s', async (_part, expectedText) => {
-  await recordScan(services, [ROUTER, PRINTER, TV]);
-  const scanId = await recordScan(services, [ROUTER, PRINTER]);
+  await recordScan(services, [GATEWAY, PRINTER, TV]);
+  const scanId = await recordScan(services, [GATEWAY, PRINTER]);
   await editPrinter({ reviewStatus: 'trusted', note: 'Upstairs 🖨\nطابعة' });
 
   expect(await buildReport(scanId)).toContain(expectedText);
 });
 
 it('marks the score of a cancelled scan as partial', async () => {
-  const scanId = await recordCancelledScan(services, [ROUTER]);
+  const scanId = await recordCancelledScan(services, [GATEWAY]);
 
   expect(await buildReport(scanId)).toContain('Partial score');
 });
@@ -68,7 +68,7 @@ it('escapes markup in the SSID, names, notes and banners', async () => {
 });
 
 it('references no external resource', async () => {
-  const scanId = await recordScan(services, [ROUTER, PRINTER]);
+  const scanId = await recordScan(services, [GATEWAY, PRINTER]);
 
   expect(await buildReport(scanId)).not.toMatch(/src=|href=|url\(|@import/);
 });

@@ -4,10 +4,10 @@ import { DAY_MS } from '@/config/time';
 import { mergeDevices } from '@/services/devices/mergeDevices';
 import { getEntitlement } from '@/services/entitlement/access';
 import { deleteScan } from '@/services/history/deleteScan';
-import { LAPTOP, LAPTOP_DOCK, NAMELESS_PRINTER } from '@/services/scan/testing/hosts';
 import { findDevice } from '@/services/scan/testing/queries';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { LAPTOP, LAPTOP_DOCK, NAMELESS_PRINTER } from '@dev/testing/testHosts';
 
 import { exportReport } from './exportReport';
 
@@ -34,7 +34,10 @@ it('writes a row for each address of a merged device', async () => {
   await mergeDevices(services, { deviceId: dock.id, intoDeviceId: laptop.id });
 
   expect(await exportCsvLines()).toEqual(
-    expect.arrayContaining(['192.0.2.50,study-laptop,,', '192.0.2.51,study-laptop,,']),
+    expect.arrayContaining([
+      '192.0.2.112,study-laptop,00:1b:21:00:00:78,',
+      '192.0.2.113,study-laptop,00:1b:21:00:00:78,',
+    ]),
   );
 });
 

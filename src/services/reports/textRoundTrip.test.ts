@@ -7,19 +7,19 @@ import Papa from 'papaparse';
 import { searchDevices } from '@/domain/search/searchDevices';
 import { updateDevice } from '@/services/devices/updateDevice';
 import { renameNetwork } from '@/services/networks/renameNetwork';
-import { ROUTER } from '@/services/scan/testing/hosts';
 import { listInventory } from '@/services/scan/testing/queries';
 import { expectRestorableBackup } from '@/services/storage/testing/invariants';
 import { buildClue, buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY } from '@dev/testing/testHosts';
 
 import { exportReport } from './exportReport';
 
 const TEXT_CLUE_KINDS = ['friendlyName', 'model', 'manufacturer', 'category', 'service'];
 
 async function recordTypedText(services, text: string) {
-  const scanId = await recordScan(services, [ROUTER]);
+  const scanId = await recordScan(services, [GATEWAY]);
   const [{ id: deviceId, networkId }] = await listInventory(services);
   await updateDevice(services, { deviceId, edits: { customName: text, note: text } });
   await renameNetwork(services, { networkId, customName: text });

@@ -3,8 +3,8 @@ import { updateSettings } from '@/services/settings/settings';
 import { buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, LAPTOP, TV, VISITOR } from '@dev/testing/testHosts';
 
-import { LAPTOP, ROUTER, TV, VISITOR } from './testing/hosts';
 import { recordCancelledScan } from './testing/partialScans';
 import { findDevice, getLatestNetwork, listChanges } from './testing/queries';
 
@@ -17,24 +17,24 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 it("raises no alert for a network's first scan", async () => {
-  await recordScan(services, [ROUTER, LAPTOP]);
+  await recordScan(services, [GATEWAY, LAPTOP]);
 
   expect(services.notifier.scheduledBatches).toEqual([]);
 });
 
 it('raises no alert for the first completed scan after a cancelled one', async () => {
-  await recordCancelledScan(services, [ROUTER]);
+  await recordCancelledScan(services, [GATEWAY]);
 
-  await recordScan(services, [ROUTER, LAPTOP]);
+  await recordScan(services, [GATEWAY, LAPTOP]);
 
   expect(services.notifier.scheduledBatches).toEqual([]);
 });
 
 describe('after the first scan', () => {
-  beforeEach(() => recordScan(services, [ROUTER, TV, LAPTOP]));
+  beforeEach(() => recordScan(services, [GATEWAY, TV, LAPTOP]));
 
   it('names a new device in one notification', async () => {
-    const scanId = await recordScan(services, [ROUTER, VISITOR]);
+    const scanId = await recordScan(services, [GATEWAY, VISITOR]);
 
     const visitor = await findDevice(services, 'visitor-pc');
     expect(services.notifier.scheduledBatches).toEqual([
@@ -42,7 +42,7 @@ describe('after the first scan', () => {
         scanId,
         deviceIds: [visitor.id],
         title: 'New device on Maple Street',
-        body: 'visitor-pc (192.0.2.77)',
+        body: 'visitor-pc (192.0.2.150)',
       },
     ]);
   });
@@ -52,7 +52,7 @@ describe('after the first scan', () => {
       buildHost({ ip: `192.0.2.6${index}`, hostname: `${room}-plug` }),
     );
 
-    await recordScan(services, [ROUTER, ...plugs]);
+    await recordScan(services, [GATEWAY, ...plugs]);
 
     expect(services.notifier.scheduledBatches).toMatchObject([
       {
@@ -62,10 +62,10 @@ describe('after the first scan', () => {
     ]);
   });
 
-  it("alerts when a stranger takes a trusted device's address", async () => {
+  it("alerts when an unknown host takes a trusted device's address", async () => {
     await trustDevices(services, [(await findDevice(services, 'study-laptop')).id]);
 
-    const scanId = await recordScan(services, [ROUTER, TV, { ...VISITOR, ip: LAPTOP.ip }]);
+    const scanId = await recordScan(services, [GATEWAY, TV, { ...VISITOR, ip: LAPTOP.ip }]);
 
     expect(await listChanges(services, scanId)).toEqual([
       'added visitor-pc',
@@ -76,15 +76,15 @@ describe('after the first scan', () => {
   });
 
   it('raises no alert for a known device on a new address', async () => {
-    await recordScan(services, [ROUTER, { ...TV, ip: '192.0.2.57' }]);
+    await recordScan(services, [GATEWAY, { ...TV, ip: '192.0.2.57' }]);
 
     expect(services.notifier.scheduledBatches).toEqual([]);
   });
 
   it('raises no alert for a device that returns', async () => {
-    await recordScan(services, [ROUTER]);
+    await recordScan(services, [GATEWAY]);
 
-    await recordScan(services, [ROUTER, TV, LAPTOP]);
+    await recordScan(services, [GATEWAY, TV, LAPTOP]);
 
     expect(services.notifier.scheduledBatches).toEqual([]);
   });
@@ -92,16 +92,16 @@ describe('after the first scan', () => {
   it("raises no alert when the phone's own address changes", async () => {
     services.wifi.setWifiInfo(buildWifiInfo({ ip: '192.0.2.101' }));
 
-    await recordScan(services, [ROUTER, TV, LAPTOP]);
+    await recordScan(services, [GATEWAY, TV, LAPTOP]);
 
     expect(await getLatestNetwork(services)).toMatchObject({ deviceCount: 4 });
     expect(services.notifier.scheduledBatches).toEqual([]);
   });
 
   it('alerts once for a device that a cancelled scan saw first', async () => {
-    const scanId = await recordCancelledScan(services, [ROUTER, VISITOR]);
+    const scanId = await recordCancelledScan(services, [GATEWAY, VISITOR]);
 
-    await recordScan(services, [ROUTER, VISITOR]);
+    await recordScan(services, [GATEWAY, VISITOR]);
 
     expect(services.notifier.scheduledBatches).toMatchObject([{ scanId }]);
   });
@@ -109,7 +109,7 @@ describe('after the first scan', () => {
   it('raises no alert when newDeviceAlerts is off', async () => {
     await updateSettings(services, { newDeviceAlerts: false });
 
-    await recordScan(services, [ROUTER, VISITOR]);
+    await recordScan(services, [GATEWAY, VISITOR]);
 
     expect(services.notifier.scheduledBatches).toEqual([]);
   });
@@ -119,7 +119,7 @@ describe('after the first scan', () => {
     jest.spyOn(services.notifier, 'schedule').mockRejectedValue(error);
     const warn = jest.spyOn(console, 'warn').mockImplementation();
 
-    const scanId = await recordScan(services, [ROUTER, VISITOR]);
+    const scanId = await recordScan(services, [GATEWAY, VISITOR]);
 
     expect(await listChanges(services, scanId)).toContain('added visitor-pc');
     expect(warn).toHaveBeenCalledWith(expect.any(String), error);

@@ -2,11 +2,11 @@ import { listScans } from '@/services/history/listScans';
 import { buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, PRINTER, TV, VISITOR } from '@dev/testing/testHosts';
 
 import { cancelActiveScan } from './cancelActiveScan';
 import { getScanResult } from './getScanResult';
 import { runScan } from './runScan';
-import { PRINTER, ROUTER, TV, VISITOR } from './testing/hosts';
 import { addLateResponders, recordCancelledScan, startPausedScan } from './testing/partialScans';
 import { findDevice, listChanges } from './testing/queries';
 
@@ -14,7 +14,7 @@ let services;
 
 beforeEach(async () => {
   services = createTestServices();
-  await recordScan(services, [ROUTER, PRINTER, TV]);
+  await recordScan(services, [GATEWAY, PRINTER, TV]);
 });
 
 async function getOutcomeResult(outcome) {
@@ -22,7 +22,7 @@ async function getOutcomeResult(outcome) {
 }
 
 it('has saved a cancelled scan when cancelActiveScan resolves', async () => {
-  await startPausedScan(services, [ROUTER]);
+  await startPausedScan(services, [GATEWAY]);
 
   await cancelActiveScan(services);
 
@@ -31,7 +31,7 @@ it('has saved a cancelled scan when cancelActiveScan resolves', async () => {
 });
 
 it('accepts another scan as soon as cancelActiveScan resolves', async () => {
-  await startPausedScan(services, [ROUTER]);
+  await startPausedScan(services, [GATEWAY]);
 
   await cancelActiveScan(services);
 
@@ -40,7 +40,7 @@ it('accepts another scan as soon as cancelActiveScan resolves', async () => {
 
 it('cancels through the signal', async () => {
   const controller = new AbortController();
-  const { outcome } = await startPausedScan(services, [ROUTER], { signal: controller.signal });
+  const { outcome } = await startPausedScan(services, [GATEWAY], { signal: controller.signal });
 
   controller.abort();
 
@@ -48,7 +48,7 @@ it('cancels through the signal', async () => {
 });
 
 it('marks no device missing in a cancelled scan', async () => {
-  const scanId = await recordCancelledScan(services, [ROUTER]);
+  const scanId = await recordCancelledScan(services, [GATEWAY]);
 
   expect(await listChanges(services, scanId)).toEqual([]);
   expect(await findDevice(services, 'lounge-tv')).toMatchObject({ inLastScan: true });
@@ -59,7 +59,7 @@ it.each([
   ['subnetChanged', 'the subnet changes', buildWifiInfo({ ip: '198.51.100.9' })],
   ['subnetChanged', 'another SSID has the same subnet', buildWifiInfo({ ssid: 'Cafe' })],
 ])('fails with %s and keeps partial results when %s', async (failureReason, _, wifiInfo) => {
-  const { outcome } = await startPausedScan(services, [ROUTER]);
+  const { outcome } = await startPausedScan(services, [GATEWAY]);
 
   services.wifi.setWifiInfo(wifiInfo);
 
@@ -71,7 +71,7 @@ it.each([
 
 it('stores no host of another network when the change event never arrives', async () => {
   addLateResponders(services, [VISITOR]);
-  const { outcome } = await startPausedScan(services, [ROUTER]);
+  const { outcome } = await startPausedScan(services, [GATEWAY]);
 
   services.wifi.wifiInfo = buildWifiInfo({ ssid: 'Cafe' });
   services.scanProbe.resumeScan();
@@ -81,7 +81,7 @@ it('stores no host of another network when the change event never arrives', asyn
 });
 
 it('completes when the phone roams to another BSSID', async () => {
-  const { outcome } = await startPausedScan(services, [ROUTER]);
+  const { outcome } = await startPausedScan(services, [GATEWAY]);
 
   services.wifi.setWifiInfo(buildWifiInfo({ bssid: '50:c7:bf:00:00:03' }));
   services.scanProbe.resumeScan();
@@ -90,7 +90,7 @@ it('completes when the phone roams to another BSSID', async () => {
 });
 
 it('fails a manual scan with appSuspended in the background', async () => {
-  const { outcome } = await startPausedScan(services, [ROUTER]);
+  const { outcome } = await startPausedScan(services, [GATEWAY]);
 
   services.lifecycle.setState('background');
 
@@ -99,7 +99,7 @@ it('fails a manual scan with appSuspended in the background', async () => {
 });
 
 it('continues a background scan in the background', async () => {
-  const { outcome } = await startPausedScan(services, [ROUTER], { trigger: 'background' });
+  const { outcome } = await startPausedScan(services, [GATEWAY], { trigger: 'background' });
 
   services.lifecycle.setState('background');
   services.scanProbe.resumeScan();

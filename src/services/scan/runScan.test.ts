@@ -2,10 +2,10 @@ import { buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { endTrial } from '@dev/testing/endTrial';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, LAPTOP, PRINTER, TV } from '@dev/testing/testHosts';
 
 import { getScanResult } from './getScanResult';
 import { runScan } from './runScan';
-import { LAPTOP, PRINTER, ROUTER, TV } from './testing/hosts';
 import { startPausedScan } from './testing/partialScans';
 
 let services;
@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 it('saves a completed scan with its hosts', async () => {
-  const scanId = await recordScan(services, [ROUTER, PRINTER]);
+  const scanId = await recordScan(services, [GATEWAY, PRINTER]);
 
   const { scan, entries } = await getScanResult(services, scanId);
   expect(scan).toMatchObject({
@@ -28,7 +28,7 @@ it('saves a completed scan with its hosts', async () => {
     newDeviceCount: 0,
     hints: [],
   });
-  expect(entries.map(({ ip }) => ip)).toEqual([ROUTER.ip, PRINTER.ip, '192.0.2.100']);
+  expect(entries.map(({ ip }) => ip)).toEqual([GATEWAY.ip, PRINTER.ip, '192.0.2.100']);
 });
 
 it('does not start without Wi-Fi', async () => {
@@ -75,7 +75,7 @@ it('starts only one of two simultaneous scans', async () => {
 });
 
 it('keeps the display awake only while a manual scan runs', async () => {
-  const { outcome } = await startPausedScan(services, [ROUTER]);
+  const { outcome } = await startPausedScan(services, [GATEWAY]);
   expect(services.system.isDisplayKeptAwake).toBe(true);
 
   services.scanProbe.resumeScan();
@@ -93,16 +93,16 @@ it('probes inside the Wi-Fi route', async () => {
     return result;
   };
 
-  await recordScan(services, [ROUTER]);
+  await recordScan(services, [GATEWAY]);
 
   expect(scanCounts).toEqual([0, 1]);
 });
 
 it('passes the addresses of known devices to the probe', async () => {
-  await recordScan(services, [ROUTER, PRINTER]);
+  await recordScan(services, [GATEWAY, PRINTER]);
   const scanNetwork = jest.spyOn(services.scanProbe, 'scanNetwork');
 
-  await recordScan(services, [ROUTER]);
+  await recordScan(services, [GATEWAY]);
 
   expect(scanNetwork.mock.calls[0][0].knownAddresses).toContain(PRINTER.ip);
 });
@@ -114,17 +114,17 @@ describe('hints', () => {
   }
 
   it('completes with an isolation hint when only the gateway responds where many did', async () => {
-    await recordScan(services, [ROUTER, PRINTER, TV, LAPTOP]);
+    await recordScan(services, [GATEWAY, PRINTER, TV, LAPTOP]);
 
-    const { scan } = await getScanResult(services, await recordScan(services, [ROUTER]));
+    const { scan } = await getScanResult(services, await recordScan(services, [GATEWAY]));
 
     expect(scan).toMatchObject({ status: 'completed', hints: ['possibleIsolation'] });
   });
 
   it('gives no isolation hint where few devices are known', async () => {
-    await recordScan(services, [ROUTER, PRINTER]);
+    await recordScan(services, [GATEWAY, PRINTER]);
 
-    expect(await recordHints([ROUTER])).toEqual([]);
+    expect(await recordHints([GATEWAY])).toEqual([]);
   });
 
   it.each([
@@ -133,17 +133,17 @@ describe('hints', () => {
   ])('sets %s for %j', async (hint, overrides) => {
     services.wifi.setWifiInfo(buildWifiInfo(overrides));
 
-    expect(await recordHints([ROUTER])).toEqual([hint]);
+    expect(await recordHints([GATEWAY])).toEqual([hint]);
   });
 
   it('sets portsIntercepted when the probe reports such ports', async () => {
     services.scanProbe.scanNetwork = async () => ({
-      hosts: [ROUTER],
+      hosts: [GATEWAY],
       hostsProbed: 254,
       hostsTotal: 254,
       interceptedPorts: [53],
     });
 
-    expect(await recordHints([ROUTER])).toEqual(['portsIntercepted']);
+    expect(await recordHints([GATEWAY])).toEqual(['portsIntercepted']);
   });
 });

@@ -1,4 +1,5 @@
 import type { ScanOutcome } from '@/types/scan';
+import { addAbortListener } from '@/utils/addAbortListener';
 
 import { getActiveScan, trackActiveScan } from './activeScan';
 import { cancelActiveScan } from './cancelActiveScan';
@@ -13,12 +14,10 @@ export async function runScan(services: ScanServices, options: ScanOptions): Pro
   if (getActiveScan(services)) return { kind: 'notStarted', reason: 'scanInProgress' };
 
   const session = new ScanSession(services, options);
-  const cancelSession = () => session.cancel();
-  if (options.signal?.aborted) cancelSession();
-  options.signal?.addEventListener('abort', cancelSession);
+  const removeAbortListener = addAbortListener(options.signal, () => session.cancel());
   try {
     return await trackActiveScan(services, session);
   } finally {
-    options.signal?.removeEventListener('abort', cancelSession);
+    removeAbortListener();
   }
 }

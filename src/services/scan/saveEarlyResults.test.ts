@@ -6,12 +6,12 @@ import { deleteNetwork } from '@/services/networks/deleteNetwork';
 import { listNetworks } from '@/services/networks/listNetworks';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, LAPTOP, NAMELESS_PRINTER, PRINTER, TV, VISITOR } from '@dev/testing/testHosts';
 
 import { cancelActiveScan } from './cancelActiveScan';
 import { failInterruptedScans } from './failInterruptedScans';
 import { getScanResult } from './getScanResult';
 import { saveEarlyResults } from './saveEarlyResults';
-import { LAPTOP, NAMELESS_PRINTER, PRINTER, ROUTER, TV, VISITOR } from './testing/hosts';
 import { addLateResponders, startPausedScan } from './testing/partialScans';
 import { dumpTables, findDevice, getLatestNetwork, listChanges } from './testing/queries';
 
@@ -19,7 +19,7 @@ let services;
 
 beforeEach(async () => {
   services = createTestServices();
-  await recordScan(services, [ROUTER, PRINTER, TV]);
+  await recordScan(services, [GATEWAY, PRINTER, TV]);
 });
 
 afterEach(() => cancelActiveScan(services));
@@ -29,7 +29,7 @@ it('rejects without an active scan', async () => {
 });
 
 it('rejects while responders lack their clues', async () => {
-  await startPausedScan(services, [ROUTER, TV], { fraction: 0.5 });
+  await startPausedScan(services, [GATEWAY, TV], { fraction: 0.5 });
 
   await expect(saveEarlyResults(services)).rejects.toThrow('areRespondersComplete is false');
 });
@@ -40,7 +40,7 @@ describe('with early results', () => {
 
   beforeEach(async () => {
     addLateResponders(services, [LAPTOP]);
-    ({ outcome } = await startPausedScan(services, [ROUTER, NAMELESS_PRINTER, VISITOR]));
+    ({ outcome } = await startPausedScan(services, [GATEWAY, NAMELESS_PRINTER, VISITOR]));
     scanId = await saveEarlyResults(services);
   });
 

@@ -8,12 +8,12 @@ import { unmergeDevice } from '@/services/devices/unmergeDevice';
 import { deleteNetwork } from '@/services/networks/deleteNetwork';
 import { mergeNetworks } from '@/services/networks/mergeNetworks';
 import { saveEarlyResults } from '@/services/scan/saveEarlyResults';
-import { LAPTOP, NAMELESS_PRINTER, PRINTER, ROUTER } from '@/services/scan/testing/hosts';
 import { addLateResponders, startPausedScan } from '@/services/scan/testing/partialScans';
 import { dumpTables, findDevice, getLatestNetwork } from '@/services/scan/testing/queries';
 import { buildHost, buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { GATEWAY, LAPTOP, NAMELESS_PRINTER, PRINTER } from '@dev/testing/testHosts';
 
 import { getSecurityChecks } from './getSecurityChecks';
 
@@ -101,8 +101,8 @@ it('returns the checks to an unmerged record', async () => {
 });
 
 it('moves only the unconfirmed checks to a split device', async () => {
-  const firstScanId = await recordScan(services, [ROUTER, PRINTER]);
-  const secondScanId = await recordScan(services, [ROUTER, NAMELESS_PRINTER]);
+  const firstScanId = await recordScan(services, [GATEWAY, PRINTER]);
+  const secondScanId = await recordScan(services, [GATEWAY, NAMELESS_PRINTER]);
   const printer = await findDevice(services, 'printer-1');
 
   const createdId = await splitDeviceIdentity(services, printer.id);
@@ -120,7 +120,7 @@ it('keeps the checks of a deleted device in its scans', async () => {
 });
 
 it('keeps every check of a scan whose network is merged', async () => {
-  await recordScan(services, [ROUTER]);
+  await recordScan(services, [GATEWAY]);
   const knownNetworkId = (await getLatestNetwork(services)).id;
   services.wifi.setWifiInfo(buildWifiInfo({ ip: '198.51.100.9', gatewayIp: '198.51.100.1' }));
   const scanId = await recordScan(services, [{ ...TELNET_HOST, ip: '198.51.100.66' }]);
@@ -132,7 +132,7 @@ it('keeps every check of a scan whose network is merged', async () => {
 });
 
 it('leaves no row after the network is deleted', async () => {
-  await recordScan(services, [ROUTER, TELNET_HOST]);
+  await recordScan(services, [GATEWAY, TELNET_HOST]);
 
   await deleteNetwork(services, (await getLatestNetwork(services)).id);
 

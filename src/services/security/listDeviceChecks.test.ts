@@ -1,12 +1,12 @@
 import { isFinding } from '@/domain/security/outcomes';
 import { getDeviceDetail } from '@/services/devices/getDeviceDetail';
 import { deleteScan } from '@/services/history/deleteScan';
-import { PRINTER, ROUTER } from '@/services/scan/testing/hosts';
 import { recordCancelledScan } from '@/services/scan/testing/partialScans';
 import { findDevice } from '@/services/scan/testing/queries';
 import { buildPorts, buildWifiInfo } from '@dev/fakes/buildHost';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { recordScan } from '@dev/testing/recordScan';
+import { NAMED_GATEWAY, PRINTER } from '@dev/testing/testHosts';
 
 let services;
 
@@ -44,7 +44,7 @@ it('keeps a finding after its scan is deleted', async () => {
 it('gives network findings to the gateway only', async () => {
   services.wifi.setWifiInfo(buildWifiInfo({ security: 'wep' }));
 
-  await recordScan(services, [ROUTER, PRINTER]);
+  await recordScan(services, [NAMED_GATEWAY, PRINTER]);
 
   expect(await listFindingRuleIds('gateway-1')).toEqual(['wifiEncryption']);
   expect(await listFindingRuleIds('printer-1')).toEqual(['rawPrinting']);

@@ -6,7 +6,7 @@ import type { Services } from '@/types/services';
 // The app can start or return while the background task runs, and both request maintenance.
 const pendingRuns = new WeakMap<Database, Promise<unknown>>();
 
-function runSteps(services: Services): Promise<unknown> {
+function verifyPlanAndCleanUp(services: Services): Promise<unknown> {
   return Promise.all([
     verifyPlanIfDue(services).catch((error: unknown) =>
       console.warn('verifyPlanIfDue failed', error),
@@ -21,7 +21,8 @@ function runSteps(services: Services): Promise<unknown> {
 export async function runDueMaintenance(services: Services): Promise<void> {
   const { database } = services;
   const run =
-    pendingRuns.get(database) ?? runSteps(services).finally(() => pendingRuns.delete(database));
+    pendingRuns.get(database) ??
+    verifyPlanAndCleanUp(services).finally(() => pendingRuns.delete(database));
   pendingRuns.set(database, run);
   await run;
 }

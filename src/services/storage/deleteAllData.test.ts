@@ -3,6 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { DAY_MS } from '@/config/time';
 import { getEntitlement } from '@/services/entitlement/access';
 import { startMonitoring } from '@/services/monitoring/startMonitoring';
+import { startPausedScan } from '@/services/scan/testing/partialScans';
 import { dumpTables } from '@/services/scan/testing/queries';
 
 import { deleteAllData } from './deleteAllData';
@@ -11,7 +12,6 @@ import {
   NOTE,
   queryRows,
   recordSampleData,
-  startPausedScan,
   writeBackup,
 } from './testing/fixtures';
 
@@ -69,7 +69,7 @@ it('deletes the exports', async () => {
 });
 
 it('stores nothing from a scan that was running', async () => {
-  const { outcome } = await startPausedScan(services);
+  const { outcome } = await startPausedScan(services, services.scanProbe.hosts);
 
   await deleteAllData(services);
 

@@ -1,6 +1,7 @@
 import { NetworkGuard } from '@/services/scan/NetworkGuard';
 import type { Services, Unsubscribe } from '@/types/services';
 import type { TestOutcome } from '@/types/toolViews';
+import { addAbortListener } from '@/utils/addAbortListener';
 
 import type { Connection } from './connection';
 
@@ -27,8 +28,7 @@ export class TestGuard {
 
   addListeners(cancelSignal: AbortSignal): Unsubscribe {
     const cancelTest = () => this.abortTest({ kind: 'cancelled' });
-    if (cancelSignal.aborted) cancelTest();
-    cancelSignal.addEventListener('abort', cancelTest);
+    const removeAbortListener = addAbortListener(cancelSignal, cancelTest);
     const removeWifiListener = this.services.wifi.addChangeListener(
       () => void this.verifyConnection(),
     );
@@ -38,7 +38,7 @@ export class TestGuard {
     });
 
     return () => {
-      cancelSignal.removeEventListener('abort', cancelTest);
+      removeAbortListener();
       removeWifiListener();
       removeStateListener();
     };

@@ -17,6 +17,7 @@ import { RequestError } from '@/types/errors';
 import type { SpeedApi } from '@/types/speedApi';
 import type { SpeedSample } from '@/types/toolResult';
 import type { TransferDirection } from '@/types/toolViews';
+import { addAbortListener } from '@/utils/addAbortListener';
 
 /** A request that is pending for longer counts as having transferred nothing. */
 const STALLED_REQUEST_MS = TRANSFER_DURATION_MS / 2;
@@ -49,8 +50,7 @@ export class ThroughputMeter {
     onProgress: (throughput: Throughput, fraction: number) => void,
   ): Promise<Throughput> {
     const stopStreams = () => this.abortController.abort();
-    if (signal.aborted) stopStreams();
-    signal.addEventListener('abort', stopStreams);
+    const removeAbortListener = addAbortListener(signal, stopStreams);
     this.startTime = performance.now();
     const deadlineTimer = setTimeout(stopStreams, TRANSFER_DURATION_MS);
     const progressTimer = setInterval(() => {
@@ -66,7 +66,7 @@ export class ThroughputMeter {
       stopStreams();
       clearTimeout(deadlineTimer);
       clearInterval(progressTimer);
-      signal.removeEventListener('abort', stopStreams);
+      removeAbortListener();
     }
 
     if (signal.aborted) throw new RequestError('cancelled', `The ${this.direction} was aborted`);

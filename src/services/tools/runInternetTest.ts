@@ -27,7 +27,7 @@ function convertRequestError(error: unknown): TestOutcome {
     : { kind: 'failed', reason: error.failure };
 }
 
-async function measureAndSave(
+async function runGuardedTest(
   services: InternetTestServices,
   test: InternetTest,
   cancelSignal: AbortSignal,
@@ -72,7 +72,7 @@ export async function runInternetTest(
   const abortController = new AbortController();
   activeTests.set(services.speedApi, abortController);
   try {
-    return await measureAndSave(services, test, abortController.signal);
+    return await runGuardedTest(services, test, abortController.signal);
   } finally {
     activeTests.delete(services.speedApi);
   }

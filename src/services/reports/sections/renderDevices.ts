@@ -1,6 +1,6 @@
+import { listPortsInState } from '@/domain/network/listPortsInState';
 import type { Html } from '@/domain/reports/html';
 import { renderTable, type TableRow } from '@/domain/reports/renderTable';
-import { listPortsInState } from '@/domain/security/evaluatePorts';
 import { i18n } from '@/i18n';
 import { describeDevice, formatDeviceName, formatHistoricalLabel } from '@/i18n/deviceText';
 import { joinDetails } from '@/i18n/joinDetails';

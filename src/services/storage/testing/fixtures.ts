@@ -1,7 +1,6 @@
 import { insertToolResult } from '@/db/toolResultRepository';
 import { shareBackup } from '@/services/backup/shareBackup';
 import { updateDevice } from '@/services/devices/updateDevice';
-import { runScan } from '@/services/scan/runScan';
 import { findDevice } from '@/services/scan/testing/queries';
 import { NodeFiles } from '@dev/node/NodeFiles';
 import { createTestServices } from '@dev/testing/createTestServices';
@@ -49,13 +48,6 @@ export async function recordSampleData(services) {
 export async function writeBackup(services): Promise<string> {
   await shareBackup(services);
   return services.files.sharedFiles.at(-1).path;
-}
-
-export async function startPausedScan(services) {
-  services.scanProbe.pauseNextScan(0.9);
-  const outcome = runScan(services, { trigger: 'manual' });
-  await services.scanProbe.waitForPause();
-  return { outcome };
 }
 
 export function queryRows(services, statement: string) {

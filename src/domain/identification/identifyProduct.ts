@@ -73,7 +73,7 @@ function formatModel(model: string, manufacturer: string | null): string {
 }
 
 /** `matches` are those that support the estimated device type, strongest first. */
-export function describeProduct(
+export function identifyProduct(
   clues: Clue[],
   matches: RuleMatch[],
 ): Pick<Estimate, 'maker' | 'model'> {

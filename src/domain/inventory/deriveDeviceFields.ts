@@ -1,13 +1,14 @@
 import { sortBy } from 'es-toolkit';
 
 import { identifyDevice } from '@/domain/identification/identifyDevice';
+import { listPortsInState } from '@/domain/network/listPortsInState';
 import { isPrivateMacAddress } from '@/domain/network/macAddress';
 import type { Device } from '@/types/device';
 
 import { listCurrentClues } from './clues';
 
 /** Returns the MAC address and the estimate that follow from a device's clues and ports. */
-export function describeDevice(
+export function deriveDeviceFields(
   device: Pick<Device, 'clues' | 'ports' | 'isGateway' | 'isThisPhone'>,
 ): Pick<Device, 'macAddress' | 'estimate'> {
   const clues = listCurrentClues(device.clues);
@@ -17,7 +18,7 @@ export function describeDevice(
   );
   const { evidence, ...estimate } = identifyDevice({
     clues,
-    openPorts: device.ports.filter(({ state }) => state === 'open').map(({ port }) => port),
+    openPorts: listPortsInState(device.ports, 'open'),
     isGateway: device.isGateway,
     isThisPhone: device.isThisPhone,
   });
