@@ -15,7 +15,7 @@ test('the first scan lists the gateway and fills the inventory', async ({ app })
   await expect(app.getText(/^New$/)).toHaveCount(0);
 });
 
-test('a custom name survives a restart', async ({ app, page }) => {
+test('a custom name persists across a restart', async ({ app, page }) => {
   await app.runScan();
   await app.pressButton(/^Work laptop/);
   await app.pressButton('Edit device');
