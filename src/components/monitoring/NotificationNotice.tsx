@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/shared/Notice';
+import { usePermissionButton } from '@/hooks/usePermissionButton';
 import {
   useGetNotificationStatusQuery,
-  useOpenSystemSettingsMutation,
   useRequestNotificationsMutation,
 } from '@/store/api/permissionsApi';
 
@@ -12,13 +12,11 @@ export function NotificationNotice() {
   const { t } = useTranslation();
   const { data: status } = useGetNotificationStatusQuery();
   const [requestNotifications] = useRequestNotificationsMutation();
-  const [openSystemSettings] = useOpenSystemSettingsMutation();
+  const button = usePermissionButton(status, {
+    label: t('monitoring.permission.allow'),
+    onPress: requestNotifications,
+  });
   if (!status || status === 'granted') return null;
-
-  const button =
-    status === 'denied'
-      ? { label: t('monitoring.permission.allow'), onPress: requestNotifications }
-      : { label: t('common.openSettings'), onPress: openSystemSettings };
 
   return (
     <Notice
@@ -26,7 +24,7 @@ export function NotificationNotice() {
       icon="bell-off-outline"
       title={t('monitoring.permission.title')}
       message={t('monitoring.permission.message')}
-      buttons={[{ ...button, variant: 'outlined' }]}
+      buttons={[button]}
     />
   );
 }

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  useGetLocationAccessQuery,
-  useOpenSystemSettingsMutation,
-  useRequestLocationMutation,
-} from '@/store/api/permissionsApi';
+import { usePermissionButton } from '@/hooks/usePermissionButton';
+import { useGetLocationAccessQuery, useRequestLocationMutation } from '@/store/api/permissionsApi';
 
 import { Notice } from './Notice';
 
@@ -16,13 +13,11 @@ export function LocationNotice({ title }: { title: string }) {
     refetchOnMountOrArgChange: true,
   });
   const [requestLocation] = useRequestLocationMutation();
-  const [openSystemSettings] = useOpenSystemSettingsMutation();
+  const button = usePermissionButton(access?.status, {
+    label: t('location.allow'),
+    onPress: requestLocation,
+  });
   if (!access || (access.status === 'granted' && access.isEnabled)) return null;
-
-  const button =
-    access.status === 'denied'
-      ? { label: t('location.allow'), onPress: requestLocation }
-      : { label: t('common.openSettings'), onPress: openSystemSettings };
 
   return (
     <Notice
@@ -30,7 +25,7 @@ export function LocationNotice({ title }: { title: string }) {
       icon="map-marker-off-outline"
       title={title}
       message={t(access.status === 'granted' ? 'location.disabled' : 'location.denied')}
-      buttons={[{ ...button, variant: 'outlined' }]}
+      buttons={[button]}
     />
   );
 }
