@@ -16,8 +16,8 @@ export function useMaintenance(isAppPrepared: boolean): void {
     if (!isAppPrepared) return;
 
     async function reloadAfterMaintenance() {
-      await runDueMaintenance(services);
-      dispatch(baseApi.util.invalidateTags([...TAG_TYPES]));
+      const { hasCleanupRun } = await runDueMaintenance(services);
+      dispatch(baseApi.util.invalidateTags(hasCleanupRun ? [...TAG_TYPES] : ['Entitlement']));
     }
 
     synchronizeSchedule(services).catch((error: unknown) =>

@@ -9,15 +9,15 @@ import { withRetentionLock } from './withRetentionLock';
 /** A longer gap between cleanups can be a wrong date, so scans get one more day. */
 const CLOCK_JUMP_THRESHOLD_MS = 180 * DAY_MS;
 
-/** Removes expired scans and old exports, unless it ran within the last day. */
+/** Removes expired scans and old exports. Returns false instead if it ran within the last day. */
 export function runDailyCleanup(
   services: Pick<Services, 'clock' | 'database' | 'files' | 'settingsStorage'>,
-): Promise<void> {
+): Promise<boolean> {
   return withRetentionLock(async () => {
     const now = services.clock.getTime();
     const { retentionDays, lastCleanupAt } = await getSettings(services);
     // lastCleanupAt is in the future after the clock was set back.
-    if (lastCleanupAt !== null && Math.abs(now - lastCleanupAt) < DAY_MS) return;
+    if (lastCleanupAt !== null && Math.abs(now - lastCleanupAt) < DAY_MS) return false;
 
     // The app that received an export can still be reading it after the share sheet has closed.
     await deleteExports(services, now - DAY_MS);
@@ -26,5 +26,6 @@ export function runDailyCleanup(
       await deleteExpiredScans(services, retentionDays);
     }
     await updateSettings(services, { lastCleanupAt: now });
+    return true;
   });
 }
